@@ -1,0 +1,34 @@
+import { useImperativeHandle, useState } from "react";
+import { Pressable, View } from "react-native";
+
+import type { MapViewProps } from "../src/adapters/types";
+
+/** Draws markers as labelled views and lines as empty ones. Its camera moves without animation. */
+export function FakeMapView({ ref, lines, markers, ...props }: MapViewProps) {
+  const [bounds, setBounds] = useState(props.initialBounds);
+
+  useImperativeHandle(ref, () => ({
+    showBounds(nextBounds) {
+      setBounds(nextBounds);
+      props.onBoundsChange?.(nextBounds);
+    },
+  }));
+
+  return (
+    <View aria-label={props.accessibilityLabel} aria-valuetext={JSON.stringify(bounds)}>
+      {lines.map((line) => (
+        <View key={line.id} testID="map-line" style={{ backgroundColor: line.color }} />
+      ))}
+      {markers.map((marker) => (
+        <Pressable
+          key={marker.id}
+          role={marker.onPress ? "button" : "img"}
+          aria-label={marker.accessibilityLabel}
+          onPress={marker.onPress}
+        >
+          {marker.view}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
