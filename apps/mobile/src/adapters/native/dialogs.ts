@@ -1,0 +1,30 @@
+import { Alert, Linking } from "react-native";
+
+import type { Dialogs } from "../types";
+
+export const nativeDialogs: Dialogs = {
+  requestConfirmation: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? "destructive" : "default",
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+  showMessage: (title, message) =>
+    new Promise((resolve) => {
+      Alert.alert(title, message, [{ text: "OK", onPress: () => resolve() }], {
+        cancelable: true,
+        onDismiss: resolve,
+      });
+    }),
+  openSystemSettings: () => Linking.openSettings(),
+};
