@@ -1,0 +1,26 @@
+import type { MediaProcessor } from "@gantry/mobile/src/adapters/types";
+
+function loadVideo(uri: string): Promise<HTMLVideoElement> {
+  return new Promise((resolve, reject) => {
+    const video = Object.assign(document.createElement("video"), { preload: "auto", src: uri });
+    video.addEventListener("loadeddata", () => resolve(video));
+    video.addEventListener("error", () => reject(new Error(`The browser cannot decode ${uri}.`)));
+  });
+}
+
+export const previewVideoProcessor: Omit<MediaProcessor, "compressPhoto"> = {
+  /** The preview has no video encoder, so the file passes through unchanged. */
+  async compressVideo(uri, onProgress) {
+    onProgress(1);
+    return uri;
+  },
+  async measureVideoDurationSec(uri) {
+    return (await loadVideo(uri)).duration;
+  },
+  async createVideoPoster(uri) {
+    const video = await loadVideo(uri);
+    const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+    canvas.getContext("2d")?.drawImage(video, 0, 0);
+    return URL.createObjectURL(await canvas.convertToBlob({ type: "image/jpeg" }));
+  },
+};
