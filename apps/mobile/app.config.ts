@@ -17,8 +17,12 @@ function checkServerUrl(serverUrl: string | undefined): void {
 }
 
 export default function createConfig(): ExpoConfig {
-  checkServerUrl(process.env.EXPO_PUBLIC_API_URL);
-  const bundleId = process.env.GANTRY_BUNDLE_ID ?? "org.gantry.app";
+  const {
+    EXPO_PUBLIC_API_URL: serverUrl,
+    GANTRY_BUNDLE_ID: bundleId = "org.gantry.app",
+    GANTRY_ANDROID_MAPS_KEY: androidGoogleMapsApiKey,
+  } = process.env;
+  checkServerUrl(serverUrl);
 
   return {
     name: "Gantry",
@@ -68,7 +72,7 @@ export default function createConfig(): ExpoConfig {
         },
       ],
       ["expo-secure-store", { faceIDPermission: false }],
-      ["react-native-maps", { androidGoogleMapsApiKey: process.env.GANTRY_ANDROID_MAPS_KEY }],
+      ["react-native-maps", { androidGoogleMapsApiKey }],
       "@react-native-community/datetimepicker",
       "expo-video",
       "expo-web-browser",

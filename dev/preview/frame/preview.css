@@ -2,7 +2,12 @@
   display: flex;
   flex: 1;
   min-height: 0;
-  font-family: system-ui, sans-serif;
+}
+
+/* The installed font that is closest to a phone's. Icons name their own font in an inline style. */
+.preview,
+.phone :is(div, span, h1, h2, h3, button, input, textarea) {
+  font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
 }
 
 .phone {
@@ -85,7 +90,7 @@
   border: 0;
   border-radius: 12px;
   background: light-dark(#f3f4f6, #374151);
-  font: 500 15px system-ui;
+  font-size: 15px;
 }
 
 .dialog-backdrop {
