@@ -36,6 +36,9 @@ export default function createConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: bundleId,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: bundleId,
