@@ -10,9 +10,8 @@ export interface Bounds {
   north: number;
 }
 
-/** A line keeps its object identity for as long as it looks the same, so adapters memoize on it. */
 export interface MapLine {
-  /** Changes with `points`. */
+  /** Changes with any other field, so an adapter redraws a line only when it has a new id. */
   id: string;
   points: readonly Coordinate[];
   color: string;
@@ -28,8 +27,6 @@ export interface MapMarker {
   /** A square of side `size`, centred on `coordinate`, that draws nothing outside itself. */
   view: ReactElement;
   size: number;
-  /** A marker is drawn over every marker of a lower layer, and over all lines. */
-  layer: number;
   accessibilityLabel: string;
   onPress?: () => void;
 }
@@ -47,12 +44,17 @@ export interface MapViewProps {
   /** Sorted by `layer`, lowest first. */
   lines: readonly MapLine[];
   markers: readonly MapMarker[];
+  /** Shown as the platform's own position dot. */
+  userPosition: Coordinate | null;
   colorScheme: "light" | "dark";
   /** Shows where the basemap is missing or still loading. */
   backgroundColor: string;
   /** When false, the map is a still picture that takes no gesture. */
   isInteractive: boolean;
-  /** The height that other views cover at the bottom. The provider's legal label stays above it. */
+  /**
+   * The height that controls cover at the bottom, where the provider's legal label must not be.
+   * Keep it constant: Android's camera jumps when it changes.
+   */
   bottomInset: number;
   accessibilityLabel: string;
   /** Reports the area above `bottomInset` each time the camera comes to rest. */

@@ -1,0 +1,147 @@
+import type { Coordinate } from "../../adapters/types";
+
+/** At least two points. */
+export type Path = readonly Coordinate[];
+
+/** A distance, as the degrees that it spans along each axis at the network's latitude. */
+export interface Tolerance {
+  lat: number;
+  lng: number;
+}
+
+interface PathEnd {
+  pathIndex: number;
+  point: Coordinate;
+  isStart: boolean;
+}
+
+/** A path's end that the line has reached, where other paths may branch off. */
+interface Junction {
+  point: Coordinate;
+  /** The points that lead from this junction back to the previous one. */
+  returnPath: Path;
+}
+
+/** Keeps cell keys distinct: no zoom level has this many rows of cells. */
+const CELL_ROW_COUNT = 2 ** 27;
+
+export function isWithinTolerance(from: Coordinate, to: Coordinate, tolerance: Tolerance): boolean {
+  const x = (to.lng - from.lng) / tolerance.lng;
+  const y = (to.lat - from.lat) / tolerance.lat;
+  return x * x + y * y <= 1;
+}
+
+/** A spatial hash of the ends of the paths that no line has used yet. */
+class UnusedPathIndex {
+  private readonly cells = new Map<number, PathEnd[]>();
+  private readonly isUsed: boolean[];
+
+  constructor(
+    private readonly paths: readonly Path[],
+    private readonly tolerance: Tolerance,
+  ) {
+    this.isUsed = paths.map(() => false);
+    paths.forEach((path, pathIndex) => {
+      this.addEnd({ pathIndex, point: path[0]!, isStart: true });
+      this.addEnd({ pathIndex, point: path[path.length - 1]!, isStart: false });
+    });
+  }
+
+  /** Returns undefined if the path is already used. */
+  takePath(pathIndex: number): Path | undefined {
+    if (this.isUsed[pathIndex]) return undefined;
+    this.isUsed[pathIndex] = true;
+    return this.paths[pathIndex];
+  }
+
+  /** Takes a path with an end within the tolerance of `point`, and returns it from that end. */
+  takePathNear(point: Coordinate): Path | undefined {
+    const centreKey = this.getCellKey(point);
+    for (let column = -1; column <= 1; column++) {
+      for (let row = -1; row <= 1; row++) {
+        const end = this.findUnusedEnd(centreKey + column * CELL_ROW_COUNT + row, point);
+        if (!end) continue;
+        const path = this.takePath(end.pathIndex)!;
+        return end.isStart ? path : [...path].reverse();
+      }
+    }
+    return undefined;
+  }
+
+  private findUnusedEnd(cellKey: number, point: Coordinate): PathEnd | undefined {
+    const ends = this.cells.get(cellKey);
+    if (!ends) return undefined;
+    // Discarding used ends keeps a lookup cheap when a whole district falls into one cell.
+    for (let index = ends.length - 1; index >= 0; index--) {
+      const end = ends[index]!;
+      if (this.isUsed[end.pathIndex]) ends.splice(index, 1);
+      else if (isWithinTolerance(point, end.point, this.tolerance)) return end;
+    }
+    return undefined;
+  }
+
+  private addEnd(end: PathEnd): void {
+    const cellKey = this.getCellKey(end.point);
+    const ends = this.cells.get(cellKey);
+    if (ends) ends.push(end);
+    else this.cells.set(cellKey, [end]);
+  }
+
+  private getCellKey({ lat, lng }: Coordinate): number {
+    const column = Math.floor(lng / this.tolerance.lng);
+    return column * CELL_ROW_COUNT + Math.floor(lat / this.tolerance.lat);
+  }
+}
+
+/** Walks depth first through every unused path that is connected to `firstPath`. */
+function traceLine(firstPath: Path, index: UnusedPathIndex): Path {
+  const line: Coordinate[] = [];
+  const junctions: Junction[] = [];
+  let lastPathEndIndex = 0;
+
+  function appendPoints(points: Path): void {
+    for (const point of points) {
+      const last = line[line.length - 1];
+      if (point.lat !== last?.lat || point.lng !== last.lng) line.push(point);
+    }
+  }
+
+  function followPath(path: Path): void {
+    const start = path[0]!;
+    appendPoints(path);
+    lastPathEndIndex = line.length;
+    junctions.push(
+      { point: start, returnPath: [start] },
+      { point: path[path.length - 1]!, returnPath: [...path].reverse() },
+    );
+  }
+
+  followPath(firstPath);
+  while (junctions.length > 0) {
+    const junction = junctions[junctions.length - 1]!;
+    const branch = index.takePathNear(junction.point);
+    if (branch) {
+      appendPoints([junction.point]);
+      followPath(branch);
+    } else {
+      appendPoints(junction.returnPath);
+      junctions.pop();
+    }
+  }
+  // The walk ends by retracing to its start, which draws nothing new.
+  return line.slice(0, lastPathEndIndex);
+}
+
+/**
+ * Joins paths whose ends are within `tolerance` of each other into as few lines as possible. At a
+ * branch a line retraces its own points, so it draws nothing but the paths and the gaps it closes.
+ */
+export function joinPaths(paths: readonly Path[], tolerance: Tolerance): Path[] {
+  const index = new UnusedPathIndex(paths, tolerance);
+  const lines: Path[] = [];
+  for (let pathIndex = 0; pathIndex < paths.length; pathIndex++) {
+    const firstPath = index.takePath(pathIndex);
+    if (firstPath) lines.push(traceLine(firstPath, index));
+  }
+  return lines.filter((line) => line.length > 1);
+}

@@ -1,0 +1,145 @@
+import type { Bounds, Coordinate, MapLine } from "../../adapters/types";
+import type { TrafficGeometry, TrafficLevel } from "../../api/types";
+import { doBoundsOverlap, expandBounds, getEnclosingBounds } from "../geo";
+import { isWithinTolerance, joinPaths, type Path, type Tolerance } from "./join-paths";
+import { convertPixelsToDegrees } from "./viewport";
+
+/** Each line is a native view. */
+export const MAX_LINE_COUNT = 500;
+const JOIN_TOLERANCE_PX = 2;
+const SIMPLIFY_TOLERANCE_PX = 1.5;
+/** Lines this far outside the viewport are mounted too, so that a short pan shows no bare roads. */
+const OVERSCAN_FRACTION = 0.5;
+
+/** Worse levels are wider and drawn on top. Lines of a low `priority` are the first to be dropped. */
+const LEVEL_STYLES: Record<TrafficLevel, { layer: number; width: number; priority: number }> = {
+  unknown: { layer: 0, width: 2.5, priority: 1 },
+  free: { layer: 1, width: 3, priority: 0 },
+  dense: { layer: 2, width: 3.75, priority: 2 },
+  congested: { layer: 3, width: 4.75, priority: 3 },
+  blocked: { layer: 4, width: 6, priority: 4 },
+};
+
+export interface LevelledGeometry {
+  level: TrafficLevel;
+  geometry: TrafficGeometry;
+}
+
+export interface TrafficLine extends MapLine {
+  level: TrafficLevel;
+  bounds: Bounds;
+}
+
+export function getLevelWidth(level: TrafficLevel): number {
+  return LEVEL_STYLES[level].width;
+}
+
+function getWidthScale(zoomBand: number): number {
+  return Math.min(1.6, Math.max(0.5, 1 + (zoomBand - 13) * 0.18));
+}
+
+function getPositionLists(geometry: TrafficGeometry): number[][][] {
+  return geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates;
+}
+
+function convertToCoordinate(position: number[]): Coordinate {
+  return { lat: position[1]!, lng: position[0]! };
+}
+
+/** Keeps both ends, and each point in between that is visibly apart from the last one kept. */
+function simplifyPath(positions: number[][], tolerance: Tolerance): Path {
+  const path = [convertToCoordinate(positions[0]!)];
+  for (let index = 1; index < positions.length; index++) {
+    const point = convertToCoordinate(positions[index]!);
+    const isEnd = index === positions.length - 1;
+    if (isEnd || !isWithinTolerance(path[path.length - 1]!, point, tolerance)) path.push(point);
+  }
+  return path;
+}
+
+/** No two lines of one level start at the same point, and the sums tell a line from its successor. */
+function getShapeId(points: Path): string {
+  let latSum = 0;
+  let lngSum = 0;
+  for (const point of points) {
+    latSum += point.lat;
+    lngSum += point.lng;
+  }
+  return [points[0]!.lat, points[0]!.lng, points.length, latSum, lngSum].join(",");
+}
+
+/** Joins the segments of each level into lines for one zoom band, sorted by layer. */
+export function buildTrafficLines(
+  segments: readonly LevelledGeometry[],
+  zoomBand: number,
+  colors: Record<TrafficLevel, string>,
+): TrafficLine[] {
+  if (!segments[0]) return [];
+  const { lat } = convertToCoordinate(getPositionLists(segments[0].geometry)[0]![0]!);
+  const joinTolerance = convertPixelsToDegrees(JOIN_TOLERANCE_PX, zoomBand, lat);
+  const simplifyTolerance = convertPixelsToDegrees(SIMPLIFY_TOLERANCE_PX, zoomBand, lat);
+
+  const pathsByLevel = new Map<TrafficLevel, Path[]>();
+  for (const { level, geometry } of segments) {
+    const paths = pathsByLevel.get(level) ?? [];
+    for (const positions of getPositionLists(geometry)) {
+      paths.push(simplifyPath(positions, simplifyTolerance));
+    }
+    pathsByLevel.set(level, paths);
+  }
+
+  const lines = [...pathsByLevel].flatMap(([level, paths]) => {
+    const { layer } = LEVEL_STYLES[level];
+    const color = colors[level];
+    const width = getLevelWidth(level) * getWidthScale(zoomBand);
+    return joinPaths(paths, joinTolerance).map((points) => {
+      const id = `${color},${width},${getShapeId(points)}`;
+      return { id, points, color, width, layer, level, bounds: getEnclosingBounds(points) };
+    });
+  });
+  return lines.sort((first, second) => first.layer - second.layer);
+}
+
+export function selectSegmentsInBounds<Segment extends LevelledGeometry>(
+  segments: readonly Segment[],
+  bounds: Bounds,
+): Segment[] {
+  return segments.filter(({ geometry }) =>
+    getPositionLists(geometry).some((positions) =>
+      doBoundsOverlap(getEnclosingBounds(positions.map(convertToCoordinate)), bounds),
+    ),
+  );
+}
+
+function getExtentDegrees({ bounds }: TrafficLine): number {
+  return Math.hypot(bounds.east - bounds.west, bounds.north - bounds.south);
+}
+
+/**
+ * Returns the lines to mount for a viewport, in their original order. Above `MAX_LINE_COUNT` it
+ * drops lines outside the viewport, then the shortest free-flowing ones, and so on up the levels.
+ * A blocked line in the viewport is never dropped.
+ */
+export function selectVisibleLines(lines: readonly TrafficLine[], bounds: Bounds): TrafficLine[] {
+  const overscanBounds = expandBounds(bounds, OVERSCAN_FRACTION);
+  const nearbyLines = lines.filter((line) => doBoundsOverlap(line.bounds, overscanBounds));
+  if (nearbyLines.length <= MAX_LINE_COUNT) return nearbyLines;
+
+  const candidates = nearbyLines
+    .map((line) => ({
+      line,
+      isInView: doBoundsOverlap(line.bounds, bounds),
+      priority: LEVEL_STYLES[line.level].priority,
+      extent: getExtentDegrees(line),
+    }))
+    .filter(({ line, isInView }) => !(isInView && line.level === "blocked"))
+    .sort(
+      (first, second) =>
+        Number(first.isInView) - Number(second.isInView) ||
+        first.priority - second.priority ||
+        first.extent - second.extent,
+    );
+  const excessCount = nearbyLines.length - MAX_LINE_COUNT;
+  const droppedLines = new Set(candidates.slice(0, excessCount).map(({ line }) => line));
+  return nearbyLines.filter((line) => !droppedLines.has(line));
+}
