@@ -1,0 +1,3 @@
+import type { components } from "../../apps/mobile/src/api/generated/schema";
+
+export type Schemas = components["schemas"];

@@ -1,0 +1,40 @@
+import { parseArgs } from "node:util";
+
+import { concurrently } from "concurrently";
+
+import { writeBasemap } from "./city/basemap";
+import { prepareEnvironment } from "./environment/preflight";
+import { listAppServices, listBackendServices, type Service } from "./environment/services";
+import { waitForBackend } from "./environment/wait-for-backend";
+import { readDevSettings } from "./settings";
+import { runCommand } from "./startup-error";
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const LABEL_WIDTH = 22;
+
+function printAddresses(services: Service[]): void {
+  const lines = services.flatMap(({ link }) =>
+    link ? [`  ${link.label.padEnd(LABEL_WIDTH)}${link.url}`] : [],
+  );
+  console.log(`\nGantry is running. Ctrl-C stops it.\n\n${lines.join("\n")}\n`);
+}
+
+await runCommand(async () => {
+  const { values } = parseArgs({ options: { "backend-only": { type: "boolean" } } });
+  const settings = readDevSettings();
+  const services = listBackendServices(settings);
+  if (!values["backend-only"]) {
+    services.push(...listAppServices(settings));
+    writeBasemap();
+  }
+  await prepareEnvironment(settings, services);
+
+  const { result } = concurrently(services, {
+    killOthersOn: ["failure", "success"],
+    killTimeout: SHUTDOWN_TIMEOUT_MS,
+    padPrefix: true,
+    prefixColors: "auto",
+  });
+  void waitForBackend(settings).then(() => printAddresses(services));
+  process.exit(await result.then(() => 0).catch(() => 1));
+});
