@@ -3,7 +3,7 @@ import { convertToRadians, getBoundsCentre } from "../geo";
 
 /** The width of the world at zoom 0, in density-independent pixels. */
 export const WORLD_WIDTH_PX = 256;
-const MAX_ZOOM = 20;
+export const MAX_ZOOM = 20;
 
 export interface Size {
   width: number;
@@ -41,10 +41,15 @@ export function fitBoundsToSize(bounds: Bounds, size: Size): Bounds {
   };
 }
 
-/** Moves `bounds` so that `point` is centred across it and `fractionFromTop` of the way down it. */
-export function moveBoundsTo(bounds: Bounds, point: Coordinate, fractionFromTop: number): Bounds {
-  const lngSpan = bounds.east - bounds.west;
-  const latSpan = bounds.north - bounds.south;
+/** Scales and moves `bounds` so that `point` is centred across it, `fractionFromTop` down it. */
+export function moveBoundsTo(
+  bounds: Bounds,
+  point: Coordinate,
+  fractionFromTop: number,
+  scale: number,
+): Bounds {
+  const lngSpan = (bounds.east - bounds.west) * scale;
+  const latSpan = (bounds.north - bounds.south) * scale;
   const north = point.lat + latSpan * fractionFromTop;
   return {
     west: point.lng - lngSpan / 2,

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import type { Coordinate } from "../../adapters/types";
+import { useEventLook } from "../../hooks/use-event-look";
+import { useEvent } from "../../hooks/use-events";
+import { usePendingEvents } from "../../hooks/use-pending";
+import { useServerNow } from "../../hooks/use-server-time";
+import { usePermission } from "../../hooks/use-session";
+import { spacing } from "../../theme";
+import { formatTimeAgo } from "../../utils/format-time";
+import { formatDistance, getDistanceMetres } from "../../utils/geo";
+import type { MapPin } from "../../utils/map/pin-clusters";
+import { AppText } from "../shared/app-text";
+import { Button } from "../shared/button";
+import { IconButton } from "../shared/icon-button";
+import { IconTile } from "../shared/icon-tile";
+import { PinStatusBadge } from "./pin-status-badge";
+
+interface PinSummaryProps {
+  pin: MapPin;
+  userPosition: Coordinate | null;
+  onClose: () => void;
+}
+
+/** An external user may read a pin, but not the event's description or detail. */
+export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
+  const navigation = useNavigation();
+  const nowMs = useServerNow();
+  const canReadEvents = usePermission("events:read");
+  const { icon, tone } = useEventLook()(pin);
+  const storedEvent = useEvent(pin.id, { isEnabled: canReadEvents && !pin.pending }).item;
+  const pendingEvent = usePendingEvents().find(({ id }) => id === pin.id);
+  const description = (storedEvent ?? pendingEvent)?.description;
+  const distance = userPosition && formatDistance(getDistanceMetres(userPosition, pin));
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.header}>
+        <IconTile icon={icon} tone={tone} size={48} />
+        <View style={styles.titles}>
+          <AppText variant="title" role="heading" numberOfLines={2}>
+            {pin.title}
+          </AppText>
+          <AppText variant="subtitle" color="textSecondary" numberOfLines={2}>
+            {distance ? `${pin.locationLabel} · ${distance} from you` : pin.locationLabel}
+          </AppText>
+        </View>
+        <IconButton
+          icon="close"
+          label="Close summary"
+          color="textSecondary"
+          onPress={onClose}
+          style={styles.close}
+        />
+      </View>
+      <View style={styles.status}>
+        <PinStatusBadge pin={pin} />
+        <AppText variant="caption" color="textSecondary">
+          {pin.pending ? "Written" : "Updated"} {formatTimeAgo(pin.updatedAt, nowMs)}
+        </AppText>
+      </View>
+      {description ? <AppText numberOfLines={2}>{description}</AppText> : null}
+      {canReadEvents && (
+        <Button
+          label="View details"
+          onPress={() => navigation.navigate("EventDetail", { eventId: pin.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  titles: { flex: 1 },
+  close: { marginHorizontal: -spacing.sm },
+  status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+});
