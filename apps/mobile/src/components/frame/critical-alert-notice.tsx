@@ -1,0 +1,97 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { Alert } from "../../api/types";
+import { useNewCriticalAlerts } from "../../hooks/use-alerts";
+import { useAnnouncement } from "../../hooks/use-announcement";
+import { createThemedStyles, spacing } from "../../theme";
+import { playHaptic } from "../../utils/haptics";
+import { AppText } from "../shared/app-text";
+import { Card } from "../shared/card";
+import { IconButton } from "../shared/icon-button";
+import { IconTile } from "../shared/icon-tile";
+import { Touchable } from "../shared/touchable";
+import { HEADER_HEIGHT } from "./header";
+
+const VISIBLE_DURATION_MS = 10_000;
+
+/** Drops in over any screen when a critical alert starts. Alerts in quick succession share it. */
+export function CriticalAlertNotice() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [alerts, setAlerts] = useState<Alert[]>([]);
+  const [latestAlert] = alerts;
+  const title = alerts.length > 1 ? `${alerts.length} new critical alerts` : "New critical alert";
+  const label = latestAlert && `${title}: ${latestAlert.message}`;
+  useAnnouncement(label);
+
+  useNewCriticalAlerts((newAlerts) => {
+    playHaptic("error");
+    setAlerts((shownAlerts) => [...newAlerts, ...shownAlerts]);
+  });
+
+  useEffect(() => {
+    if (alerts.length === 0) return;
+    const timer = setTimeout(() => setAlerts([]), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [alerts]);
+
+  function openAlerts(alertId: string) {
+    if (alerts.length > 1) navigation.dispatch(StackActions.popTo("Home", { screen: "Alerts" }));
+    else navigation.navigate("AlertDetail", { alertId });
+    setAlerts([]);
+  }
+
+  return (
+    <View
+      aria-live="assertive"
+      style={[styles.host, { top: insets.top + HEADER_HEIGHT + spacing.sm }]}
+    >
+      {latestAlert && (
+        <Animated.View entering={FadeInUp}>
+          <Card accent="red" isPadded={false} style={styles.card}>
+            <Touchable
+              aria-label={label}
+              onPress={() => openAlerts(latestAlert.id)}
+              style={styles.summary}
+            >
+              <IconTile icon="notifications-active" tone="red" />
+              <View style={styles.texts}>
+                <AppText variant="label" color="red">
+                  {title}
+                </AppText>
+                <AppText variant="bodyStrong" numberOfLines={2}>
+                  {latestAlert.message}
+                </AppText>
+              </View>
+            </Touchable>
+            <IconButton
+              icon="close"
+              label="Dismiss"
+              color="textSecondary"
+              onPress={() => setAlerts([])}
+            />
+          </Card>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadows }) => ({
+  host: { position: "absolute", left: spacing.sm, right: spacing.sm },
+  card: { flexDirection: "row", alignItems: "center", boxShadow: shadows.floating },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+}));

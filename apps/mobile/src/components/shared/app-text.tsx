@@ -1,0 +1,21 @@
+import { Text, type TextProps } from "react-native";
+
+import { typography, useColor, type ColorName } from "../../theme";
+
+const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+}
+
+export function AppText({ variant = "body", color = "text", style, ...textProps }: AppTextProps) {
+  const colorValue = useColor(color);
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colorValue }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+import { spacing } from "../../theme";
+
+interface ChipRowProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Spans the screen's width and pads itself, so that chips scroll to the screen's edge. */
+export function ChipRow({ children, style }: ChipRowProps) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.row, style]}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: {
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

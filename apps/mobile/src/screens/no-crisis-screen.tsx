@@ -1,0 +1,19 @@
+import { EmptyState } from "../components/shared/empty-state";
+import { Screen } from "../components/shared/screen";
+import { ScreenScroll } from "../components/shared/screen-scroll";
+import { APP_NAME } from "../constants/brand";
+
+/** The home screen of an external user, who has no access between crises. */
+export function NoCrisisScreen() {
+  return (
+    <Screen title={APP_NAME} hasCrisisBanner={false}>
+      <ScreenScroll>
+        <EmptyState
+          icon="crisis-alert"
+          title="No crisis open"
+          message="The map and the crisis logbook appear here as soon as the centre opens a crisis."
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}

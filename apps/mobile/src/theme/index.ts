@@ -1,0 +1,3 @@
+export * from "./metrics";
+export * from "./tokens";
+export * from "./use-theme";
