@@ -1,0 +1,3 @@
+from gantry.cli import cli
+
+cli(prog_name="python -m gantry")

@@ -1,0 +1,67 @@
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+from typing import Any
+
+from pymysql.constants import ER, FIELD_TYPE
+from pymysql.converters import decoders
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 8
+POOL_RECYCLE_SECONDS = 1800
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def build_driver_url(database_url: str, driver: str) -> URL:
+    """Converts the `mysql://` URL of the settings to SQLAlchemy's URL for `driver` (aiomysql or pymysql)."""
+    return make_url(database_url).set(drivername=f"mysql+{driver}").update_query_dict({"charset": "utf8mb4"})
+
+
+def create_pooled_engine(database_url: str, **options: Any) -> AsyncEngine:
+    # There is no ping before a query and no reset after it: each would cost a round trip per request. When a
+    # connection is found dead, that request gets a 503 and SQLAlchemy replaces every connection of the pool.
+    return create_async_engine(
+        build_driver_url(database_url, "aiomysql"),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_recycle=POOL_RECYCLE_SECONDS,
+        pool_use_lifo=True,
+        pool_reset_on_return=None,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # The driver's own DATETIME parser is a regular expression, and the largest cost of reading a list.
+            "conv": decoders | {FIELD_TYPE.DATETIME: datetime.fromisoformat},
+        },
+        **options,
+    )
+
+
+class Database:
+    """Two connection pools, so that writers waiting for a lock never hold up readers."""
+
+    def __init__(self, database_url: str) -> None:
+        self.read_engine = create_pooled_engine(
+            database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        )
+        # Under REPEATABLE READ, a read after waiting for a lock would not see the rows that its holder committed.
+        self.write_engine = create_pooled_engine(database_url, isolation_level="READ COMMITTED")
+
+    def open_reader(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Lends a connection on which each query sees the latest committed rows."""
+        return self.read_engine.connect()
+
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncConnection]:
+        """Lends a connection that commits when the block ends, or rolls back if the block raises."""
+        return self.write_engine.begin()
+
+    async def close_connections(self) -> None:
+        await self.read_engine.dispose()
+        await self.write_engine.dispose()
+
+
+def is_duplicate_key(error: IntegrityError) -> bool:
+    return error.orig is not None and error.orig.args[0] == ER.DUP_ENTRY
