@@ -84,6 +84,7 @@ export function readDevSettings(environment: Environment = process.env): DevSett
       AUTHORITY_LOGO_FILE: LOGO_PATH,
       MAP_REGION: "-87.70,41.83,-87.60,41.94",
       TIME_ZONE: "America/Chicago",
+      LOG_LEVEL: "warning",
       OIDC_ISSUER: loginUrl,
       OIDC_CLIENT_ID: LOGIN_CLIENT_ID,
       OIDC_PROFILE_CLAIM: PROFILE_CLAIM,

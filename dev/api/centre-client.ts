@@ -5,24 +5,25 @@ import { type Picture, renderPhoto, renderVideo } from "../scenes/scenes";
 import { ApiClient } from "./api-client";
 import type { Schemas } from "./schemas";
 
-type JsonContent<Value> = Value extends { content: { "application/json": infer Body } }
-  ? Body
-  : never;
-type PutBody<Path extends keyof paths> = paths[Path] extends { put: { requestBody: infer Request } }
-  ? JsonContent<Request>
-  : never;
-type GetResult<Path extends keyof paths> = paths[Path] extends {
-  get: { responses: { 200: infer Response } };
+type PutBody<Path extends keyof paths> = paths[Path] extends {
+  put: { requestBody: { content: { "application/json": infer Body } } };
 }
-  ? JsonContent<Response>
+  ? Body
   : never;
 
 type WritableCollection =
   "events" | "comments" | "alerts" | "alarms" | "logbook" | "crisis-entries";
-type ReadableCollection = "events" | "comments" | "logbook" | "crisis" | "crisis-entries";
+
+interface ReadableRecords {
+  events: Schemas["Event"];
+  comments: Schemas["Comment"];
+  logbook: Schemas["LogEntry"];
+  crisis: Schemas["Crisis"];
+  "crisis-entries": Schemas["CrisisEntry"];
+}
 
 export type CentreItem<Collection extends WritableCollection> =
-  PutBody<`/centre/${Collection}`>["items"][number];
+  PutBody<`/centre/${Collection}`> extends { items: (infer Item)[] } ? Item : never;
 export type CentreTraffic = PutBody<"/centre/traffic">;
 
 /** A drawn photo, or a video when it has a duration. */
@@ -50,14 +51,11 @@ export class CentreClient {
   }
 
   /** Returns the collection's 500 newest records. */
-  async listItems<Collection extends ReadableCollection>(
+  async listItems<Collection extends keyof ReadableRecords>(
     collection: Collection,
-  ): Promise<GetResult<`/centre/${Collection}`>["items"]> {
-    const page = await this.api.send<GetResult<`/centre/${Collection}`>>(
-      "GET",
-      `/centre/${collection}?limit=500`,
-    );
-    return page.items;
+  ): Promise<ReadableRecords[Collection][]> {
+    const path = `/centre/${collection}?limit=500`;
+    return (await this.api.send<{ items: ReadableRecords[Collection][] }>("GET", path)).items;
   }
 
   async sendHeartbeat(): Promise<void> {

@@ -4,7 +4,7 @@ import { type Cycle, formatTime, listOccurrences } from "./schedule";
 
 /** Ids are reused after this many occurrences, so an alarm that was active when the simulator stopped is replaced. */
 const HISTORY_LENGTH = 8;
-const ACTIVE_SHARE = 0.36;
+const ACTIVE_SHARES = { critical: 0.22, major: 0.36, minor: 0.38 };
 
 interface EquipmentFamily {
   name: string;
@@ -144,7 +144,7 @@ function buildCycle(family: EquipmentFamily, unitIndex: number): Cycle {
   const periodMinutes = family.shortestPeriodMinutes + unitIndex * 23;
   return {
     periodMinutes,
-    durationMinutes: Math.round(periodMinutes * ACTIVE_SHARE),
+    durationMinutes: Math.round(periodMinutes * ACTIVE_SHARES[family.severity]),
     offsetMinutes: unitIndex * 11,
   };
 }

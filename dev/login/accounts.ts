@@ -10,7 +10,7 @@ export const ACCOUNTS = {
   supervisor: { name: "Sofia Marquez", role: "Control-room supervisor", profile: "supervisor" },
   "traffic-manager": {
     name: "Tom Okafor",
-    role: "Traffic department manager",
+    role: "Traffic manager",
     profile: "trafficManager",
   },
   "field-agent": { name: "Dana Kowalski", role: "Field agent", profile: "fieldAgent" },

@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomUUID } from "node:crypto";
 
-import Provider, {
+import OidcProvider, {
   type Account,
   type Grant,
   interactionPolicy,
@@ -38,12 +38,12 @@ async function grantRequestedScopes({ oidc }: KoaContextWithOIDC): Promise<Grant
   return grant;
 }
 
-export function createProvider(issuer: string): Provider {
+export function createProvider(issuer: string): OidcProvider {
   const policy = interactionPolicy.base();
   policy.remove("consent");
   const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
 
-  return new Provider(issuer, {
+  return new OidcProvider(issuer, {
     clients: [
       {
         client_id: LOGIN_CLIENT_ID,
