@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Crisis } from "../../api/types";
+import { useServerNow } from "../../hooks/use-server-time";
+import { spacing } from "../../theme";
+import { formatCrisisPeriod } from "../../utils/crisis-text";
+import { buildSpokenLabel } from "../../utils/record-text";
+import { AppText } from "../shared/app-text";
+import { Card } from "../shared/card";
+import { Icon } from "../shared/icon";
+import { IconTile } from "../shared/icon-tile";
+
+interface CrisisCardProps {
+  crisis: Crisis;
+  onPress: () => void;
+}
+
+export function CrisisCard({ crisis, onPress }: CrisisCardProps): ReactElement {
+  const period = formatCrisisPeriod(crisis, useServerNow());
+  const isOpen = crisis.status === "open";
+  const tone = isOpen ? "red" : "gray";
+
+  return (
+    <Card
+      accent={tone}
+      accessibilityLabel={buildSpokenLabel([crisis.name, isOpen ? "open" : "closed", period])}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <IconTile icon="crisis-alert" tone={tone} />
+      <View style={styles.names}>
+        <AppText variant="heading" numberOfLines={2}>
+          {crisis.name}
+        </AppText>
+        <AppText variant="subtitle" color="textSecondary">
+          {period}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="textSecondary" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  names: { flex: 1 },
+});

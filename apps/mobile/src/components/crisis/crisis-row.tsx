@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useOpenCrisis } from "../../hooks/use-crisis";
+import { spacing } from "../../theme";
+import { AppText } from "../shared/app-text";
+import { Card } from "../shared/card";
+import { IconButton } from "../shared/icon-button";
+import { IconTile } from "../shared/icon-tile";
+import { Touchable } from "../shared/touchable";
+import { OpenCrisisButton } from "./open-crisis-button";
+
+/** The Logbook's way to the crisis logbooks, which have no tab while no crisis is open. */
+export function CrisisRow(): ReactElement {
+  const navigation = useNavigation();
+  const crisis = useOpenCrisis();
+  const summary = crisis?.name ?? "No crisis open";
+
+  function showCrises(): void {
+    navigation.navigate("Crises");
+  }
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Touchable aria-label={`Crisis logbook, ${summary}`} onPress={showCrises} style={styles.link}>
+        <IconTile icon="crisis-alert" tone={crisis ? "red" : "gray"} size={36} />
+        <View style={styles.names}>
+          <AppText variant="bodyStrong">Crisis logbook</AppText>
+          <AppText variant="caption" color={crisis ? "red" : "textSecondary"} numberOfLines={2}>
+            {summary}
+          </AppText>
+        </View>
+      </Touchable>
+      <OpenCrisisButton variant="destructiveLink" />
+      <IconButton
+        icon="chevron-right"
+        label="Closed crises"
+        color="textSecondary"
+        onPress={showCrises}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    marginBottom: 10,
+  },
+  link: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingLeft: spacing.md,
+  },
+  names: { flex: 1 },
+});

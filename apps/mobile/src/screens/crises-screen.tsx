@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CrisisCard } from "../components/crisis/crisis-card";
+import { NoCrisisCard } from "../components/crisis/no-crisis-card";
+import { RecordList } from "../components/shared/record-list";
+import { Screen } from "../components/shared/screen";
+import { SectionTitle } from "../components/shared/section-title";
+import { useCrises, useOpenCrisis } from "../hooks/use-crisis";
+import type { RootScreenProps } from "../navigation/types";
+import { spacing } from "../theme";
+
+export function CrisesScreen({ navigation }: RootScreenProps<"Crises">): ReactElement {
+  const openCrisis = useOpenCrisis();
+  const crises = useCrises();
+  const closedCrises = crises.items.filter((crisis) => crisis.status === "closed");
+
+  return (
+    <Screen title="Crisis logbook" leading="back">
+      <RecordList
+        list={{ ...crises, items: closedCrises }}
+        getKey={(crisis) => crisis.id}
+        renderItem={(crisis) => (
+          <CrisisCard
+            crisis={crisis}
+            onPress={() => navigation.navigate("CrisisDetail", { crisisId: crisis.id })}
+          />
+        )}
+        header={
+          <View style={styles.header}>
+            {openCrisis ? (
+              <CrisisCard
+                crisis={openCrisis}
+                onPress={() => navigation.popTo("Home", { screen: "Crisis" })}
+              />
+            ) : (
+              <NoCrisisCard />
+            )}
+            <SectionTitle title="Closed crises" />
+          </View>
+        }
+        empty={{
+          icon: "history",
+          title: "No closed crises",
+          message: "A crisis's logbook stays here after it is closed.",
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});
