@@ -22,8 +22,10 @@ interface Junction {
   returnPath: Path;
 }
 
-/** Keeps cell keys distinct: no zoom level has this many rows of cells. */
-const CELL_ROW_COUNT = 2 ** 27;
+/** A small integer hashes fastest. Distant cells that share a key only add candidates to check. */
+function getCellKey(column: number, row: number): number {
+  return ((column & 0x7fff) << 15) | (row & 0x7fff);
+}
 
 export function isWithinTolerance(from: Coordinate, to: Coordinate, tolerance: Tolerance): boolean {
   const x = (to.lng - from.lng) / tolerance.lng;
@@ -35,11 +37,13 @@ export function isWithinTolerance(from: Coordinate, to: Coordinate, tolerance: T
 class UnusedPathIndex {
   private readonly cells = new Map<number, PathEnd[]>();
   private readonly isUsed: boolean[];
+  private readonly cellSize: Tolerance;
 
   constructor(
     private readonly paths: readonly Path[],
     private readonly tolerance: Tolerance,
   ) {
+    this.cellSize = { lat: tolerance.lat * 2, lng: tolerance.lng * 2 };
     this.isUsed = paths.map(() => false);
     paths.forEach((path, pathIndex) => {
       this.addEnd({ pathIndex, point: path[0]!, isStart: true });
@@ -56,21 +60,22 @@ class UnusedPathIndex {
 
   /** Takes a path with an end within the tolerance of `point`, and returns it from that end. */
   takePathNear(point: Coordinate): Path | undefined {
-    const centreKey = this.getCellKey(point);
-    for (let column = -1; column <= 1; column++) {
-      for (let row = -1; row <= 1; row++) {
-        const end = this.findUnusedEnd(centreKey + column * CELL_ROW_COUNT + row, point);
+    // A cell is twice the tolerance wide, so the circle around `point` touches two by two cells.
+    const firstColumn = Math.floor(point.lng / this.cellSize.lng - 0.5);
+    const firstRow = Math.floor(point.lat / this.cellSize.lat - 0.5);
+    for (let column = firstColumn; column <= firstColumn + 1; column++) {
+      for (let row = firstRow; row <= firstRow + 1; row++) {
+        const ends = this.cells.get(getCellKey(column, row));
+        const end = ends && this.findUnusedEnd(ends, point);
         if (!end) continue;
         const path = this.takePath(end.pathIndex)!;
-        return end.isStart ? path : [...path].reverse();
+        return end.isStart ? path : path.slice().reverse();
       }
     }
     return undefined;
   }
 
-  private findUnusedEnd(cellKey: number, point: Coordinate): PathEnd | undefined {
-    const ends = this.cells.get(cellKey);
-    if (!ends) return undefined;
+  private findUnusedEnd(ends: PathEnd[], point: Coordinate): PathEnd | undefined {
     // Discarding used ends keeps a lookup cheap when a whole district falls into one cell.
     for (let index = ends.length - 1; index >= 0; index--) {
       const end = ends[index]!;
@@ -81,29 +86,26 @@ class UnusedPathIndex {
   }
 
   private addEnd(end: PathEnd): void {
-    const cellKey = this.getCellKey(end.point);
+    const column = Math.floor(end.point.lng / this.cellSize.lng);
+    const cellKey = getCellKey(column, Math.floor(end.point.lat / this.cellSize.lat));
     const ends = this.cells.get(cellKey);
     if (ends) ends.push(end);
     else this.cells.set(cellKey, [end]);
   }
-
-  private getCellKey({ lat, lng }: Coordinate): number {
-    const column = Math.floor(lng / this.tolerance.lng);
-    return column * CELL_ROW_COUNT + Math.floor(lat / this.tolerance.lat);
-  }
 }
 
 /** Walks depth first through every unused path that is connected to `firstPath`. */
-function traceLine(firstPath: Path, index: UnusedPathIndex): Path {
+function traceLine(firstPath: Path, unusedPaths: UnusedPathIndex): Path {
   const line: Coordinate[] = [];
   const junctions: Junction[] = [];
   let lastPathEndIndex = 0;
 
   function appendPoints(points: Path): void {
-    for (const point of points) {
-      const last = line[line.length - 1];
-      if (point.lat !== last?.lat || point.lng !== last.lng) line.push(point);
-    }
+    const first = points[0]!;
+    const last = line[line.length - 1];
+    const isFirstRepeated = first.lat === last?.lat && first.lng === last.lng;
+    for (let index = isFirstRepeated ? 1 : 0; index < points.length; index++)
+      line.push(points[index]!);
   }
 
   function followPath(path: Path): void {
@@ -112,14 +114,14 @@ function traceLine(firstPath: Path, index: UnusedPathIndex): Path {
     lastPathEndIndex = line.length;
     junctions.push(
       { point: start, returnPath: [start] },
-      { point: path[path.length - 1]!, returnPath: [...path].reverse() },
+      { point: path[path.length - 1]!, returnPath: path.slice().reverse() },
     );
   }
 
   followPath(firstPath);
   while (junctions.length > 0) {
     const junction = junctions[junctions.length - 1]!;
-    const branch = index.takePathNear(junction.point);
+    const branch = unusedPaths.takePathNear(junction.point);
     if (branch) {
       appendPoints([junction.point]);
       followPath(branch);
@@ -137,11 +139,11 @@ function traceLine(firstPath: Path, index: UnusedPathIndex): Path {
  * branch a line retraces its own points, so it draws nothing but the paths and the gaps it closes.
  */
 export function joinPaths(paths: readonly Path[], tolerance: Tolerance): Path[] {
-  const index = new UnusedPathIndex(paths, tolerance);
+  const unusedPaths = new UnusedPathIndex(paths, tolerance);
   const lines: Path[] = [];
   for (let pathIndex = 0; pathIndex < paths.length; pathIndex++) {
-    const firstPath = index.takePath(pathIndex);
-    if (firstPath) lines.push(traceLine(firstPath, index));
+    const firstPath = unusedPaths.takePath(pathIndex);
+    if (firstPath) lines.push(traceLine(firstPath, unusedPaths));
   }
-  return lines.filter((line) => line.length > 1);
+  return lines;
 }
