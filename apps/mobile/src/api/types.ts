@@ -37,6 +37,7 @@ export type Alarm = Schemas["Alarm"];
 export type AlarmSeverity = Schemas["AlarmSeverity"];
 export type AlarmState = Schemas["AlarmState"];
 export type EquipmentKind = Schemas["EquipmentKind"];
+export type EquipmentSummary = Schemas["EquipmentSummary"];
 export type FeedStatus = Schemas["FeedStatus"];
 
 export type TrafficCollection = Schemas["TrafficCollection"];

@@ -1,0 +1,22 @@
+import { useEffect, useState, type ReactElement } from "react";
+
+import type { Adapters } from "./adapters/types";
+import { ServicesProvider } from "./components/services-provider";
+import { AppShell } from "./navigation/app-shell";
+import { createServices } from "./services/create-services";
+
+/** The whole app. An entry point hands it the platform's adapters, which must not change. */
+export function App({ adapters }: { adapters: Adapters }): ReactElement {
+  const [services] = useState(() => createServices(adapters));
+
+  useEffect(() => {
+    void services.start();
+    return () => services.stop();
+  }, [services]);
+
+  return (
+    <ServicesProvider services={services}>
+      <AppShell />
+    </ServicesProvider>
+  );
+}

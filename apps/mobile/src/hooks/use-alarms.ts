@@ -1,0 +1,68 @@
+import { useMemo } from "react";
+
+import type { AlarmFilters } from "../api/endpoints";
+import type { Alarm, AlarmSeverity } from "../api/types";
+import { ALARMS } from "../services/sync/collections";
+import type { RowWindow } from "../services/sync/row-window";
+import type { ResourceState } from "../services/sync/synced-resource";
+import { createTextMatcher } from "../utils/text-search";
+import type { ListResult } from "./list-result";
+import { useCollectionList, type ListView } from "./use-collection-list";
+import { useResource } from "./use-resource";
+import { useSearchTerm } from "./use-search-term";
+
+const countCritical = createActiveCounter("critical");
+const countMajor = createActiveCounter("major");
+const countMinor = createActiveCounter("minor");
+
+/** Latest raised first. `search` is the text as it is being typed. */
+export function useAlarms(filters: AlarmFilters = {}): ListResult<Alarm> {
+  const { state, severity, equipmentKind, equipmentId } = filters;
+  const search = useSearchTerm(filters.search);
+  const view = useMemo(
+    () => buildView({ search, state, severity, equipmentKind, equipmentId }),
+    [search, state, severity, equipmentKind, equipmentId],
+  );
+  return useCollectionList(ALARMS, view);
+}
+
+/** Counted on the device, which holds every active alarm, so the counts always match the list. */
+export function useActiveAlarmCounts(): Record<AlarmSeverity, number> {
+  return {
+    critical: useResource(ALARMS, countCritical) ?? 0,
+    major: useResource(ALARMS, countMajor) ?? 0,
+    minor: useResource(ALARMS, countMinor) ?? 0,
+  };
+}
+
+export function useAlarmBadgeCount(): number {
+  return useResource(ALARMS, countCritical) ?? 0;
+}
+
+function createActiveCounter(severity: AlarmSeverity) {
+  return ({ data }: ResourceState<RowWindow<Alarm>>): number =>
+    data.rows.filter((alarm) => alarm.state === "active" && alarm.severity === severity).length;
+}
+
+function buildView(filters: AlarmFilters): ListView<Alarm> {
+  const { search, state, severity, equipmentKind, equipmentId } = filters;
+  const matchesSearch = createTextMatcher(search);
+  // The window holds every active alarm, so only cleared ones have a history to page through.
+  const historyFilters = { ...filters, state: "cleared" } as const;
+  return {
+    isListed: (alarm) =>
+      (!state || alarm.state === state) &&
+      (!severity || alarm.severity === severity) &&
+      (!equipmentKind || alarm.equipmentKind === equipmentKind) &&
+      (!equipmentId || alarm.equipmentId === equipmentId) &&
+      matchesSearch(alarm.equipmentName),
+    history:
+      state === "active"
+        ? undefined
+        : {
+            filters: historyFilters,
+            listPage: (api, page) => api.listAlarms({ ...historyFilters, ...page }),
+          },
+    isSearch: search !== undefined,
+  };
+}

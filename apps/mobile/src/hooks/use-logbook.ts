@@ -1,0 +1,43 @@
+import { useMemo } from "react";
+
+import type { LogbookFilters } from "../api/endpoints";
+import type { LogEntry } from "../api/types";
+import { LOGBOOK } from "../services/sync/collections";
+import { createTextMatcher } from "../utils/text-search";
+import type { ListResult } from "./list-result";
+import { useCollectionList, type ListView } from "./use-collection-list";
+import { useDeleteEntry, type DeleteMutation } from "./use-entries";
+import { useSearchTerm } from "./use-search-term";
+
+/** Newest first. `search` is the text as it is being typed. */
+export function useLogbook(filters: LogbookFilters = {}): ListResult<LogEntry> {
+  const { category, from, to } = filters;
+  const search = useSearchTerm(filters.search);
+  const view = useMemo(
+    () => buildView({ category, from, to, search }),
+    [category, from, to, search],
+  );
+  return useCollectionList(LOGBOOK, view);
+}
+
+export function useDeleteLogEntry(): DeleteMutation<LogEntry> {
+  return useDeleteEntry<LogEntry>(
+    () => LOGBOOK,
+    (api, entry) => api.deleteLogEntry(entry.id),
+  );
+}
+
+function buildView(filters: LogbookFilters): ListView<LogEntry> {
+  const { category, from, to, search } = filters;
+  const matchesSearch = createTextMatcher(search);
+  return {
+    isListed: (entry) =>
+      entry.deletedAt === null &&
+      (!category || entry.category === category) &&
+      (!from || Date.parse(entry.createdAt) >= Date.parse(from)) &&
+      (!to || Date.parse(entry.createdAt) < Date.parse(to)) &&
+      matchesSearch(entry.text),
+    history: { filters, listPage: (api, page) => api.listLogEntries({ ...filters, ...page }) },
+    isSearch: search !== undefined,
+  };
+}

@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import type { KeyValueStorage } from "../adapters/types";
+import { ignoreFailure, readStoredValue } from "./stored-value";
+
+const STORAGE_KEY = "server-clock";
+
+/** The `Date` header has whole seconds and arrives late, so a smaller change is only noise. */
+const OFFSET_TOLERANCE_MS = 2_000;
+
+/** The server's time, whatever the phone's clock says. */
+export class ServerClock {
+  private offsetMs = 0;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  getNowMs(): number {
+    return Date.now() + this.offsetMs;
+  }
+
+  async restoreOffset(): Promise<void> {
+    const storedText = this.storage.getItem(STORAGE_KEY);
+    this.offsetMs = (await readStoredValue<number>(storedText, z.number())) ?? 0;
+  }
+
+  updateOffset(dateHeader: string): void {
+    const offsetMs = Date.parse(dateHeader) - Date.now();
+    if (Number.isNaN(offsetMs) || Math.abs(offsetMs - this.offsetMs) <= OFFSET_TOLERANCE_MS) return;
+    this.offsetMs = offsetMs;
+    void ignoreFailure(this.storage.setItem(STORAGE_KEY, JSON.stringify(offsetMs)));
+  }
+}
