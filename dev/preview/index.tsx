@@ -5,9 +5,11 @@ import { registerRootComponent } from "expo";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import type { ReactElement } from "react";
 
-import { DevicePanel } from "./frame/device-panel";
+import { PhoneFrame } from "./frame/phone-frame";
 import { createPreviewAdapters } from "./stand-ins";
 import { DialogHost } from "./stand-ins/dialogs";
+
+const MIN_FRAMED_WIDTH_PX = 700;
 
 const serverUrl =
   new URLSearchParams(window.location.search).get("server") ?? process.env.EXPO_PUBLIC_API_URL;
@@ -16,19 +18,16 @@ if (!serverUrl) {
 }
 const adapters = createPreviewAdapters(serverUrl);
 
-function Preview(): ReactElement {
+function PhoneScreen(): ReactElement {
   return (
-    <div className="preview">
-      <main className="phone">
-        <App adapters={adapters} />
-        <DialogHost />
-      </main>
-      <DevicePanel />
-    </div>
+    <main className="phone">
+      <App adapters={adapters} />
+      <DialogHost />
+    </main>
   );
 }
 
 // The login popup is redirected to this page. There it only hands the result to its opener.
 if (maybeCompleteAuthSession().type !== "success") {
-  registerRootComponent(Preview);
+  registerRootComponent(window.innerWidth >= MIN_FRAMED_WIDTH_PX ? PhoneFrame : PhoneScreen);
 }

@@ -1,65 +1,53 @@
-.preview {
-  display: flex;
-  flex: 1;
-  min-height: 0;
-}
-
 /* The installed font that is closest to a phone's. Icons name their own font in an inline style. */
-.preview,
-.phone :is(div, span, h1, h2, h3, button, input, textarea) {
+body,
+body :is(div, span, h1, h2, h3, button, input, textarea) {
   font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
 }
 
+/* Phones draw neither permanent scroll bars nor focus rings around text fields. */
+body * {
+  scrollbar-width: none;
+}
+
+body :is(input[type="text"], input:not([type]), textarea) {
+  outline: none;
+}
+
 .phone {
-  position: relative;
   display: flex;
   flex: 1;
   flex-direction: column;
   min-width: 0;
   overflow: hidden;
+}
+
+.frame-page {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 40px;
+  background: #dfe3e8;
+}
+
+.frame-page iframe {
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  border: 10px solid #030712;
+  border-radius: 36px;
   background: #111827;
-}
-
-/* Phones draw neither focus rings around text fields nor permanent scroll bars. */
-.phone * {
-  scrollbar-width: none;
-}
-
-.phone :is(input, textarea) {
-  outline: none;
+  box-shadow: 0 24px 60px rgb(17 24 39 / 30%);
 }
 
 .device-panel {
-  display: none;
-}
-
-@media (min-width: 700px) {
-  .preview {
-    align-items: center;
-    justify-content: center;
-    gap: 40px;
-    background: #dfe3e8;
-  }
-
-  .phone {
-    flex: none;
-    width: 390px;
-    height: min(844px, 100vh - 48px);
-    border: 10px solid #030712;
-    border-radius: 36px;
-    box-shadow: 0 24px 60px rgb(17 24 39 / 30%);
-  }
-
-  .device-panel {
-    display: grid;
-    gap: 12px;
-    width: 210px;
-    padding: 20px;
-    border-radius: 12px;
-    background: white;
-    color: #111827;
-    font-size: 14px;
-  }
+  display: grid;
+  gap: 12px;
+  width: 210px;
+  padding: 20px;
+  border-radius: 12px;
+  background: white;
+  color: #111827;
+  font-size: 14px;
 }
 
 .device-panel h1 {
@@ -94,13 +82,12 @@
 }
 
 .dialog-backdrop {
-  position: absolute;
+  position: fixed;
   inset: 0;
   z-index: 10000;
   display: grid;
   place-items: center;
   background: rgb(0 0 0 / 45%);
-  color-scheme: light dark;
 }
 
 .dialog {

@@ -1,5 +1,6 @@
 import type { Dialogs } from "@gantry/mobile/src/adapters/types";
 import type { ReactElement } from "react";
+import { createPortal } from "react-dom";
 import { create } from "zustand";
 
 interface OpenDialog {
@@ -39,7 +40,8 @@ export function DialogHost(): ReactElement | null {
     dialog.resolve(isConfirmed);
   };
 
-  return (
+  // A portal, so that the dialog also covers an open sheet.
+  return createPortal(
     <div className="dialog-backdrop">
       <div role="alertdialog" aria-modal aria-label={dialog.title} className="dialog">
         <h2>{dialog.title}</h2>
@@ -57,6 +59,7 @@ export function DialogHost(): ReactElement | null {
           </button>
         </div>
       </div>
-    </div>
+    </div>,
+    document.body,
   );
 }

@@ -30,6 +30,10 @@ export function createPreviewAdapters(serverUrl: string): Adapters {
     mediaProcessor: { compressPhoto, ...previewVideoProcessor },
     location: previewLocation,
     dialogs: previewDialogs,
+    setNativeAppearance: (appearance) => {
+      document.documentElement.style.colorScheme =
+        appearance === "system" ? "light dark" : appearance;
+    },
     MapView: PreviewMapView,
     VideoPlayer: PreviewVideoPlayer,
     DatePicker: PreviewDatePicker,

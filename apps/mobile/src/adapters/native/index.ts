@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
 import Constants from "expo-constants";
+import { Appearance } from "react-native";
 
 import type { Adapters } from "../types";
 import { NativeDatePicker } from "./date-picker";
@@ -35,6 +36,8 @@ export function createNativeAdapters(configuredServerUrl: string | undefined): A
     mediaProcessor: nativeMediaProcessor,
     location: nativeLocation,
     dialogs: nativeDialogs,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
     MapView: NativeMapView,
     VideoPlayer: NativeVideoPlayer,
     DatePicker: NativeDatePicker,

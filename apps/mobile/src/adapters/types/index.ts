@@ -28,6 +28,8 @@ export interface Adapters {
   mediaProcessor: MediaProcessor;
   location: LocationProvider;
   dialogs: Dialogs;
+  /** Makes system dialogs, pickers and the keyboard follow the app's appearance setting. */
+  setNativeAppearance: (appearance: "system" | "light" | "dark") => void;
   MapView: ComponentType<MapViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   DatePicker: ComponentType<DatePickerProps>;
