@@ -1,13 +1,13 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 
 import type { Adapters } from "./adapters/types";
 import { ServicesProvider } from "./components/services-provider";
 import { AppShell } from "./navigation/app-shell";
 import { createServices } from "./services/create-services";
 
-/** The whole app. An entry point hands it the platform's adapters, which must not change. */
+/** The whole app. An entry point hands it the platform's adapters. */
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
-  const [services] = useState(() => createServices(adapters));
+  const services = useMemo(() => createServices(adapters), [adapters]);
 
   useEffect(() => {
     void services.start();

@@ -38,6 +38,7 @@ export function createTestDevice() {
     serverUrl: "https://gantry.example.test",
     httpAdapter: server.httpAdapter,
     openSocket: () => server.openSocket(),
+    setNativeAppearance: jest.fn(),
     MapView: FakeMapView,
     VideoPlayer: FakeVideoPlayer,
     DatePicker: FakeDatePicker,

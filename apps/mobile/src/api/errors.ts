@@ -37,6 +37,10 @@ export function isUnreachableError(error: unknown): boolean {
   return isApiError(error) && UNREACHABLE_CODES.includes(error.code);
 }
 
+export function isServerError(error: unknown): boolean {
+  return isApiError(error) && error.status !== null && error.status >= 500;
+}
+
 export function hasStatus(error: unknown, status: number): boolean {
   return isApiError(error) && error.status === status;
 }

@@ -1,15 +1,17 @@
-import { useMemo } from "react";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo } from "react";
 
 import type { AlarmFilters } from "../api/endpoints";
-import type { Alarm, AlarmSeverity } from "../api/types";
+import type { Alarm, AlarmSeverity, EquipmentSummary } from "../api/types";
 import { ALARMS } from "../services/sync/collections";
 import type { RowWindow } from "../services/sync/row-window";
-import type { ResourceState } from "../services/sync/synced-resource";
+import { getOnlineQueryKey, type ResourceState } from "../services/sync/synced-resource";
 import { createTextMatcher } from "../utils/text-search";
 import type { ListResult } from "./list-result";
 import { useCollectionList, type ListView } from "./use-collection-list";
 import { useResource } from "./use-resource";
 import { useSearchTerm } from "./use-search-term";
+import { useServices } from "./use-services";
 
 const countCritical = createActiveCounter("critical");
 const countMajor = createActiveCounter("major");
@@ -37,6 +39,25 @@ export function useActiveAlarmCounts(): Record<AlarmSeverity, number> {
 
 export function useAlarmBadgeCount(): number {
   return useResource(ALARMS, countCritical) ?? 0;
+}
+
+/** Undefined until the server has answered. It is asked again when the equipment raises an alarm. */
+export function useEquipmentSummary(equipmentId: string): EquipmentSummary | undefined {
+  const { api } = useServices();
+  const latestRaisedAt = useResource(
+    ALARMS,
+    useCallback(
+      ({ data }: ResourceState<RowWindow<Alarm>>) =>
+        data.rows.find((alarm) => alarm.equipmentId === equipmentId)?.raisedAt ?? null,
+      [equipmentId],
+    ),
+  );
+  return useQuery({
+    queryKey: getOnlineQueryKey(ALARMS, "equipment-summary", equipmentId, latestRaisedAt),
+    queryFn: () => api.getEquipmentSummary(equipmentId),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  }).data;
 }
 
 function createActiveCounter(severity: AlarmSeverity) {

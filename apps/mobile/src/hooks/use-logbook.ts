@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import type { LogbookFilters } from "../api/endpoints";
 import type { LogEntry } from "../api/types";
 import { LOGBOOK } from "../services/sync/collections";
-import { createTextMatcher } from "../utils/text-search";
+import { createLogEntryMatcher } from "../utils/log-entry-matcher";
 import type { ListResult } from "./list-result";
 import { useCollectionList, type ListView } from "./use-collection-list";
 import { useDeleteEntry, type DeleteMutation } from "./use-entries";
@@ -28,16 +28,10 @@ export function useDeleteLogEntry(): DeleteMutation<LogEntry> {
 }
 
 function buildView(filters: LogbookFilters): ListView<LogEntry> {
-  const { category, from, to, search } = filters;
-  const matchesSearch = createTextMatcher(search);
+  const matchesFilters = createLogEntryMatcher(filters);
   return {
-    isListed: (entry) =>
-      entry.deletedAt === null &&
-      (!category || entry.category === category) &&
-      (!from || Date.parse(entry.createdAt) >= Date.parse(from)) &&
-      (!to || Date.parse(entry.createdAt) < Date.parse(to)) &&
-      matchesSearch(entry.text),
+    isListed: (entry) => entry.deletedAt === null && matchesFilters(entry),
     history: { filters, listPage: (api, page) => api.listLogEntries({ ...filters, ...page }) },
-    isSearch: search !== undefined,
+    isSearch: filters.search !== undefined,
   };
 }

@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 import type { Adapters } from "../adapters/types";
 import { AuthSession, exchangeGrant, type TokenPair } from "../api/auth-session";
 import type { AuthorizedSender } from "../api/endpoints";
-import { ApiError, hasStatus, isApiError, isUnreachableError } from "../api/errors";
+import { ApiError, hasStatus, isApiError, isServerError, isUnreachableError } from "../api/errors";
 import type { ApiRequest, HttpClient } from "../api/http-client";
 import type { Me, Permission } from "../api/types";
 import { coalesceCalls } from "../utils/scheduling";
@@ -186,8 +186,8 @@ export class Session implements AuthorizedSender {
       void this.refuseAccount();
       return;
     }
-    const isServerDown = isApiError(error) && error.status !== null && error.status >= 500;
-    const signInIssue = isServerDown || isUnreachableError(error) ? "unreachable" : "failed";
+    const signInIssue =
+      isServerError(error) || isUnreachableError(error) ? "unreachable" : "failed";
     this.store.setState({ status: "signedOut", signInIssue });
   }
 }

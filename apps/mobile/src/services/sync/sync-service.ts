@@ -137,7 +137,9 @@ export class SyncService {
     const { queryClient } = this.dependencies;
     this.stopUserSync();
     this.store.setState(INITIAL_SYNC_STATUS);
-    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== CONFIG_QUERY_KEY[0] });
+    void queryClient.resetQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== CONFIG_QUERY_KEY[0],
+    });
     queryClient.getMutationCache().clear();
     void this.cache.eraseAll();
     void eraseImageCache();

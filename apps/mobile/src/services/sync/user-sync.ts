@@ -3,7 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { Adapters, Unsubscribe } from "../../adapters/types";
 import type { Api } from "../../api/endpoints";
-import { hasStatus } from "../../api/errors";
+import { hasStatus, isServerError } from "../../api/errors";
 import type { LiveMessage, Permission } from "../../api/types";
 import type { Connectivity } from "../connectivity";
 import { LiveSocket } from "../live-socket";
@@ -37,7 +37,7 @@ export class UserSync {
   private readonly status: SyncStatusRecorder;
   private readonly socket: LiveSocket;
   private readonly liveRows: LiveRows;
-  private readonly unsubscribeFromConnectivity: Unsubscribe;
+  private readonly subscriptions: Unsubscribe[];
   private pollTimer: ReturnType<typeof setInterval> | undefined;
   private openCrisis: { id: string; releaseEntries: Unsubscribe } | null = null;
 
@@ -58,17 +58,23 @@ export class UserSync {
       onStateChange: (liveState) => this.status.recordLiveState(liveState),
       onMessage: (message) => this.handleLiveMessage(message),
     });
-    this.unsubscribeFromConnectivity = connectivity.store.subscribe((state, previous) => {
+    const unsubscribeFromConnectivity = connectivity.store.subscribe((state, previous) => {
       const hasLinkChanged = state.isDeviceConnected !== previous.isDeviceConnected;
       if (hasLinkChanged || state.isForeground !== previous.isForeground) this.followConnectivity();
     });
+    // History that fails to load must not pass for the end of its list.
+    const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
+      if (event.type !== "updated" || event.action.type !== "error") return;
+      if (isServerError(event.action.error)) this.status.recordFailure();
+    });
+    this.subscriptions = [unsubscribeFromConnectivity, unsubscribeFromQueries];
     this.eraseForbiddenResources();
     this.followConnectivity();
   }
 
   stopSync(): void {
     this.status.stopRecording();
-    this.unsubscribeFromConnectivity();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
     this.socket.closeConnection();
     this.liveRows.discardRows();
     clearInterval(this.pollTimer);
