@@ -34,7 +34,7 @@ export function CrisesScreen({ navigation }: RootScreenProps<"Crises">): ReactEl
                 onPress={() => navigation.popTo("Home", { screen: "Crisis" })}
               />
             ) : (
-              <NoCrisisCard />
+              crises.status === "ready" && <NoCrisisCard />
             )}
             <SectionTitle title="Closed crises" />
           </View>

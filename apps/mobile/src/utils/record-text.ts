@@ -7,7 +7,7 @@ interface RecordTimes {
   receivedAt: string;
 }
 
-/** Whether a record arrived long enough after it was written for both times to be shown. */
+/** Whether a record from a phone reached the centre late enough for both times to be shown. */
 export function isReceivedLate({ createdAt, receivedAt }: RecordTimes): boolean {
   return Date.parse(receivedAt) - Date.parse(createdAt) > LATE_RECEIPT_THRESHOLD_MS;
 }

@@ -16,7 +16,7 @@ export function ClosedCrisisHeader({ crisis }: { crisis: Crisis }): ReactElement
 
   return (
     <View style={styles.header}>
-      <Notice tone="gray" icon="lock" message="This crisis is closed. Its logbook is read-only." />
+      <Notice tone="gray" icon="lock" message="This crisis is closed and read-only." />
       <Card style={styles.card}>
         <View>
           <AppText role="heading" variant="title">

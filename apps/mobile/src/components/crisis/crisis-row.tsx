@@ -32,13 +32,15 @@ export function CrisisRow(): ReactElement {
           </AppText>
         </View>
       </Touchable>
-      <OpenCrisisButton variant="destructiveLink" />
-      <IconButton
-        icon="chevron-right"
-        label="Closed crises"
-        color="textSecondary"
-        onPress={showCrises}
-      />
+      <View style={styles.actions}>
+        <OpenCrisisButton variant="destructiveLink" />
+        <IconButton
+          icon="chevron-right"
+          label="Closed crises"
+          color="textSecondary"
+          onPress={showCrises}
+        />
+      </View>
     </Card>
   );
 }
@@ -46,18 +48,26 @@ export function CrisisRow(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     marginHorizontal: spacing.lg,
     marginTop: spacing.md,
     marginBottom: 10,
   },
   link: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 160,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: 10,
     paddingVertical: 10,
     paddingLeft: spacing.md,
   },
   names: { flex: 1 },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginLeft: "auto",
+    marginRight: -spacing.xs,
+  },
 });

@@ -11,7 +11,7 @@ export function NoCrisisCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconTile icon="check-circle" tone="green" size={48} />
+        <IconTile icon="crisis-alert" tone="gray" size={48} />
         <View style={styles.names}>
           <AppText role="heading" variant="heading">
             No crisis open

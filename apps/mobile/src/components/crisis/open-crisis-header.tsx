@@ -5,11 +5,14 @@ import type { Crisis } from "../../api/types";
 import { useCloseCrisisMutation } from "../../hooks/use-crisis";
 import { useOnlineAction } from "../../hooks/use-online-action";
 import { useServerNow } from "../../hooks/use-server-time";
-import { createThemedStyles, spacing } from "../../theme";
+import { BAR_MAX_FONT_SCALE, createThemedStyles, spacing } from "../../theme";
 import { formatCrisisPeriod } from "../../utils/crisis-text";
 import { AppText } from "../shared/app-text";
 import { Button } from "../shared/button";
 import { PermissionGate } from "../shared/permission-gate";
+
+/** A longer name is set in smaller type, to leave room for the timeline. */
+const MAX_TITLE_LENGTH = 28;
 
 function CloseCrisisButton({ crisis }: { crisis: Crisis }): ReactElement {
   const { mutateAsync: closeCrisis } = useCloseCrisisMutation();
@@ -43,10 +46,16 @@ export function OpenCrisisHeader({ crisis }: { crisis: Crisis }): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.names}>
-        <AppText role="heading" variant="title" color="onPrimary" numberOfLines={3}>
+        <AppText
+          role="heading"
+          variant={crisis.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          color="onPrimary"
+          numberOfLines={4}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {crisis.name}
         </AppText>
-        <AppText variant="subtitle" color="onPrimary">
+        <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {formatCrisisPeriod(crisis, nowMs)}
         </AppText>
       </View>
@@ -60,11 +69,12 @@ export function OpenCrisisHeader({ crisis }: { crisis: Crisis }): ReactElement {
 const useStyles = createThemedStyles((theme) => ({
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: theme.colors.crisis,
   },
-  names: { flex: 1, gap: 2 },
+  names: { flexGrow: 1, flexBasis: 160, gap: 2 },
 }));

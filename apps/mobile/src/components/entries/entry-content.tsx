@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Coordinate } from "../../adapters/types";
 import type { Comment, LogEntry } from "../../api/types";
 import { useCollapsedText } from "../../hooks/use-collapsed-text";
 import type { WithPending } from "../../hooks/use-pending";
@@ -14,6 +15,7 @@ import { MediaStrip } from "../media/media-strip";
 import { AppText } from "../shared/app-text";
 import { SplitRow } from "../shared/split-row";
 import { DeleteEntryAction, type EntryNoun } from "./delete-entry-action";
+import { EntryPosition } from "./entry-position";
 import { InlineAction } from "./inline-action";
 import { PendingStatus } from "./pending-status";
 
@@ -23,8 +25,7 @@ interface EntryContentProps {
   categoryLabel?: string;
   /** Drawn opposite the author's name. */
   trailing: ReactNode;
-  /** Drawn below the media. */
-  children?: ReactNode;
+  position?: Coordinate;
   /** Omitted where nothing can be deleted, as for an unsent entry or a closed crisis. */
   onDelete?: () => Promise<void>;
 }
@@ -35,7 +36,7 @@ export function EntryContent({
   noun,
   categoryLabel,
   trailing,
-  children,
+  position,
   onDelete,
 }: EntryContentProps): ReactElement {
   const nowMs = useServerNow();
@@ -66,20 +67,22 @@ export function EntryContent({
       </View>
       {toggle && <InlineAction {...toggle} />}
       <MediaStrip items={entry.media} />
-      {children}
-      {isReceivedLate(entry) && (
+      {entry.authorId !== null && isReceivedLate(entry) && (
         <AppText variant="caption" color="textSecondary">
           Received {formatReceiptTime(entry, nowMs)}
         </AppText>
       )}
+      {position && <EntryPosition coordinate={position} />}
       {entry.pending && <PendingStatus state={entry.pending} />}
       {onDelete && deletableUntil !== null && Date.parse(deletableUntil) > nowMs && (
-        <DeleteEntryAction
-          key={entry.id}
-          noun={noun}
-          deletableUntil={deletableUntil}
-          onDelete={onDelete}
-        />
+        <View style={position && styles.belowPosition}>
+          <DeleteEntryAction
+            key={entry.id}
+            noun={noun}
+            deletableUntil={deletableUntil}
+            onDelete={onDelete}
+          />
+        </View>
       )}
     </View>
   );
@@ -88,5 +91,7 @@ export function EntryContent({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   message: { gap: spacing.xs },
+  // Keeps the two touch targets from overlapping.
+  belowPosition: { marginTop: spacing.lg },
   author: { flexShrink: 1 },
 });

@@ -10,7 +10,6 @@ import { AppText } from "../shared/app-text";
 import { Badge } from "../shared/badge";
 import { Card } from "../shared/card";
 import { EntryContent } from "./entry-content";
-import { EntryPosition } from "./entry-position";
 
 const TIME_WIDTH = 40;
 const MAX_TIME_FONT_SCALE = 1.4;
@@ -60,11 +59,8 @@ export function TimelineEntry({
             categoryLabel={categoryLabel}
             trailing={<Badge label={categoryLabel} tone={tone} />}
             onDelete={onDelete}
-          >
-            {lat !== null && lng !== null && (
-              <EntryPosition key={entry.id} coordinate={{ lat, lng }} />
-            )}
-          </EntryContent>
+            position={lat !== null && lng !== null ? { lat, lng } : undefined}
+          />
         </Card>
       </View>
     </View>

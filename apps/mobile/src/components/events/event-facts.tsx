@@ -16,7 +16,7 @@ export function EventFacts({ event }: { event: WithPending<TrafficEvent> }): Rea
   return (
     <FactRow>
       <Fact label="Reported" value={formatDateTime(event.createdAt, nowMs)} />
-      {isReceivedLate(event) && (
+      {event.source === "app" && isReceivedLate(event) && (
         <Fact label="Received" value={formatDateTime(event.receivedAt, nowMs)} />
       )}
       {!event.pending && <Fact label="Updated" value={formatDateTime(event.updatedAt, nowMs)} />}

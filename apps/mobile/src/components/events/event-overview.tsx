@@ -35,21 +35,21 @@ export function EventOverview({ event }: { event: WithPending<TrafficEvent> }): 
     <Card style={styles.card}>
       <View style={styles.heading}>
         <IconTile icon={icon} tone={tone} size={48} />
-        <View style={styles.names}>
-          <SplitRow>
+        <SplitRow style={styles.summary}>
+          <View style={styles.names}>
             <AppText role="heading" variant="title" style={styles.title}>
               {event.title}
             </AppText>
-            {event.pending ? (
-              <PendingBadge state={event.pending} />
-            ) : (
-              <EventStatusBadge status={event.status} />
-            )}
-          </SplitRow>
-          <AppText variant="subtitle" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
+            <AppText variant="subtitle" color="textSecondary">
+              {subtitle}
+            </AppText>
+          </View>
+          {event.pending ? (
+            <PendingBadge state={event.pending} />
+          ) : (
+            <EventStatusBadge status={event.status} />
+          )}
+        </SplitRow>
       </View>
       {event.description !== "" && (
         <AppText numberOfLines={numberOfLines}>{event.description}</AppText>
@@ -65,6 +65,7 @@ export function EventOverview({ event }: { event: WithPending<TrafficEvent> }): 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  names: { flex: 1, gap: 2 },
-  title: { flexShrink: 1 },
+  summary: { flex: 1, alignItems: "flex-start", rowGap: spacing.sm },
+  names: { flexShrink: 1, gap: 2 },
+  title: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
 });

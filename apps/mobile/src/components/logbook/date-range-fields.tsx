@@ -54,11 +54,12 @@ export function DateRangeFields({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
+  fields: { gap: spacing.md, marginTop: spacing.sm },
   field: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
     minHeight: TOUCH_TARGET,
+    paddingLeft: spacing.md,
   },
 });

@@ -44,7 +44,7 @@ export function LogbookFilterBar({ selection, onChange }: LogbookFilterBarProps)
       </ChipRow>
       {isSearchLimited && (
         <AppText variant="caption" color="textSecondary" style={[styles.inset, styles.hint]}>
-          Searching the last {SEARCH_DAY_COUNT} days. Choose dates to look further back.
+          Searching the last {SEARCH_DAY_COUNT} days, unless you choose dates.
         </AppText>
       )}
     </View>

@@ -83,7 +83,7 @@ export function MediaPager({
               onPress={() => showPage(index)}
               style={[styles.thumbnail, index === activeIndex && styles.activeThumbnail]}
             >
-              <MediaThumbnail item={{ ...item, durationSec: null }} size={THUMBNAIL_SIZE} />
+              <MediaThumbnail item={item} size={THUMBNAIL_SIZE} />
             </Touchable>
           ))}
         </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { type MediaLoad, useMediaLoad } from "../../hooks/use-media-load";
-import { createThemedStyles, radius, spacing } from "../../theme";
+import { createThemedStyles, radius } from "../../theme";
 import type { MediaItem } from "../../types/media-item";
 import { formatVideoDuration } from "../../utils/format-time";
 import { AppText } from "../shared/app-text";
@@ -47,9 +47,14 @@ export function MediaThumbnail({ item, size = 64, style }: MediaThumbnailProps):
       )}
       {isVideo && (
         <View style={styles.videoMark}>
-          <Icon name="play-arrow" size={16} color="onPrimary" />
+          <Icon name="play-arrow" size={14} color="onPrimary" />
           {item.durationSec !== null && (
-            <AppText variant="micro" color="onPrimary" maxFontSizeMultiplier={1}>
+            <AppText
+              variant="micro"
+              color="onPrimary"
+              allowFontScaling={false}
+              style={styles.duration}
+            >
               {formatVideoDuration(item.durationSec)}
             </AppText>
           )}
@@ -69,14 +74,14 @@ const useStyles = createThemedStyles((theme) => ({
   },
   videoMark: {
     position: "absolute",
-    bottom: spacing.xs,
-    left: spacing.xs,
+    right: 0,
+    bottom: 0,
+    left: 0,
     flexDirection: "row",
     alignItems: "center",
-    paddingVertical: 1,
-    paddingLeft: 1,
-    paddingRight: 5,
-    borderRadius: radius.pill,
+    justifyContent: "center",
+    height: 18,
     backgroundColor: theme.colors.scrim,
   },
+  duration: { paddingRight: 2, fontSize: 11 },
 }));
