@@ -24,7 +24,7 @@ CRISIS_QUERY = ListQuery(select(Crisis), sort_key="opened_at")
 
 
 async def find_open_crisis_id(connection: AsyncConnection) -> str | None:
-    return await connection.scalar(SELECT_OPEN_CRISIS_ID)
+    return (await connection.execute(SELECT_OPEN_CRISIS_ID)).scalar_one_or_none()
 
 
 async def find_crisis(connection: AsyncConnection, crisis_id: str) -> schemas.Crisis | None:

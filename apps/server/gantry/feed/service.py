@@ -11,7 +11,7 @@ SELECT_LAST_SEEN_AT = select(FeedStatus.centre_last_seen_at)
 
 
 async def read_centre_last_seen_at(connection: AsyncConnection) -> datetime | None:
-    return await connection.scalar(SELECT_LAST_SEEN_AT)
+    return (await connection.execute(SELECT_LAST_SEEN_AT)).scalar_one_or_none()
 
 
 async def record_centre_contact(connection: AsyncConnection) -> datetime:

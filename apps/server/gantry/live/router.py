@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import suppress
+from typing import Any
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
@@ -48,7 +49,7 @@ async def receive_claims(websocket: WebSocket, token_secret: str) -> AccessClaim
 
 async def forward_until_closed(websocket: WebSocket, subscriber: Subscriber) -> None:
     """Returns when the hub asks to close the socket, and raises `WebSocketDisconnect` when the phone has left."""
-    tasks = [
+    tasks: list[asyncio.Future[Any]] = [
         asyncio.create_task(forward_messages(websocket, subscriber)),
         asyncio.create_task(wait_for_disconnect(websocket)),
     ]
