@@ -82,7 +82,6 @@ export function addBasemap(
   Object.assign(credit.getContainer()!.style, {
     color: palette.label,
     background: `${backgroundColor}CC`,
-    fontSize: "9px",
   });
   redrawForView();
   map.on("moveend", redrawForView);

@@ -57,9 +57,11 @@ function createLabelMarker(label: Label, colors: LabelColors): L.Marker {
   const element = document.createElement("span");
   element.textContent = label.name;
   element.ariaHidden = "true";
+  // A street's name sits beside the street, clear of its traffic line.
+  const offsetPx = label.isPlace ? 0 : -LABEL_HEIGHT_PX;
   Object.assign(element.style, {
     position: "absolute",
-    transform: `translate(-50%, -50%) rotate(${label.angleDegrees}deg)`,
+    transform: `translate(-50%, -50%) rotate(${label.angleDegrees}deg) translateY(${offsetPx}px)`,
     whiteSpace: "nowrap",
     color: colors.text,
     fontSize: "10px",

@@ -1,4 +1,4 @@
-import "leaflet/dist/leaflet.css";
+import "./leaflet-layout.css";
 
 import L from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";

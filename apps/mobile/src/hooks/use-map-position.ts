@@ -16,7 +16,7 @@ import type { MapCamera } from "./use-map-camera";
 import { usePosition } from "./use-position";
 import { useAdapters } from "./use-services";
 
-const DISTRICT_RADIUS_METRES = 2500;
+const DISTRICT_RADIUS_METRES = 3000;
 const STREET_RADIUS_METRES = 600;
 /** Staff just outside the region, on its approach roads, still count as inside. */
 const REGION_MARGIN_FRACTION = 0.1;
@@ -47,7 +47,7 @@ export function useMapPosition(camera: MapCamera | null, hasSelection: boolean):
       camera?.showBounds(getBoundsAround(position, STREET_RADIUS_METRES));
     } else {
       camera?.showBounds(mapRegion);
-      showToast({ message: "You are outside the area, so the map shows all of it" });
+      showToast({ message: "You’re outside the supervised area" });
     }
   }
 

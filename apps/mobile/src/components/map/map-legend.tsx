@@ -3,10 +3,9 @@ import { ScrollView, View } from "react-native";
 
 import type { TrafficLevel } from "../../api/types";
 import { EVENT_KINDS, TRAFFIC_LEVEL_LABELS } from "../../constants/labels";
-import { useServerNow } from "../../hooks/use-server-time";
 import { useTrafficFreshness, useTrafficSegments } from "../../hooks/use-traffic";
 import { BAR_MAX_FONT_SCALE, createThemedStyles, radius, spacing, useTheme } from "../../theme";
-import { formatDateTime } from "../../utils/format-time";
+import { formatClockTime } from "../../utils/format-time";
 import { getLevelWidth } from "../../utils/map/traffic-lines";
 import { AppText } from "../shared/app-text";
 import { Icon } from "../shared/icon";
@@ -18,10 +17,9 @@ const LEVELS = Object.keys(TRAFFIC_LEVEL_LABELS) as TrafficLevel[];
 function useTrafficSummary(): string {
   const { status } = useTrafficSegments();
   const { latestMeasuredAt, isStale } = useTrafficFreshness();
-  const nowMs = useServerNow();
 
   if (!latestMeasuredAt) return status === "loading" ? "Loading traffic…" : "No traffic data";
-  return isStale ? "No live traffic" : `Traffic at ${formatDateTime(latestMeasuredAt, nowMs)}`;
+  return isStale ? "No live traffic" : `Traffic at ${formatClockTime(latestMeasuredAt)}`;
 }
 
 export function LegendButton({ isOpen, onPress }: { isOpen: boolean; onPress: () => void }) {
@@ -87,7 +85,7 @@ export function LegendPanel() {
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.note}
       >
-        Roads turn grey after 15 minutes without data.
+        Grey after 15 minutes without data
       </AppText>
     </View>
   );

@@ -39,11 +39,11 @@ export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={2}>
+          <AppText variant="title" role="heading" numberOfLines={canReadEvents ? 2 : undefined}>
             {pin.title}
           </AppText>
           <AppText variant="subtitle" color="textSecondary" numberOfLines={2}>
-            {distance ? `${pin.locationLabel} · ${distance} from you` : pin.locationLabel}
+            {distance ? `${pin.locationLabel} · ${distance} away` : pin.locationLabel}
           </AppText>
         </View>
         <IconButton

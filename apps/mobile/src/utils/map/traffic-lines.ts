@@ -13,9 +13,9 @@ const OVERSCAN_FRACTION = 0.5;
 
 /** Worse levels are wider and drawn on top. Lines of a low `priority` are the first to be dropped. */
 const LEVEL_STYLES: Record<TrafficLevel, { layer: number; width: number; priority: number }> = {
-  unknown: { layer: 0, width: 2.5, priority: 1 },
-  free: { layer: 1, width: 3, priority: 0 },
-  dense: { layer: 2, width: 3.75, priority: 2 },
+  unknown: { layer: 0, width: 2.25, priority: 1 },
+  free: { layer: 1, width: 2.5, priority: 0 },
+  dense: { layer: 2, width: 3.5, priority: 2 },
   congested: { layer: 3, width: 4.75, priority: 3 },
   blocked: { layer: 4, width: 6, priority: 4 },
 };
