@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useClosedCrisisRedirect } from "../hooks/use-closed-crisis-redirect";
 import { useOpenCrisis } from "../hooks/use-crisis";
 import { usePermission } from "../hooks/use-session";
 import { AlarmsScreen } from "../screens/alarms-screen";
@@ -19,6 +20,7 @@ export function HomeTabs() {
   const canReadAlarms = usePermission("alarms:read");
   const canReadLogbook = usePermission("logbook:read");
   const isCrisisOpen = useOpenCrisis() !== null;
+  useClosedCrisisRedirect();
 
   return (
     <Tabs.Navigator

@@ -3,6 +3,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { useOpenCrisis } from "../hooks/use-crisis";
 import { usePermission } from "../hooks/use-session";
+import { useSubmissionNotices } from "../hooks/use-submission-notices";
 import { AlertDetailScreen } from "../screens/alert-detail-screen";
 import { ComposeScreen } from "../screens/compose-screen";
 import { CrisesScreen } from "../screens/crises-screen";
@@ -29,6 +30,7 @@ export function RootStack() {
   const isCrisisOpen = useOpenCrisis() !== null;
   // An external user's access ends with the crisis, without waiting for /me to reload.
   const hasAccess = canReadMap && (canReadEvents || isCrisisOpen);
+  useSubmissionNotices();
 
   return (
     <Stack.Navigator

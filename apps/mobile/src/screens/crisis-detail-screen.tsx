@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { CrisisLogbook } from "../components/crisis/crisis-logbook";
+import { OpenCrisisHeader } from "../components/crisis/open-crisis-header";
 import { DetailPlaceholder } from "../components/shared/detail-placeholder";
 import { Screen } from "../components/shared/screen";
 import { useCrisis } from "../hooks/use-crisis";
@@ -10,7 +11,13 @@ export function CrisisDetailScreen({ route }: RootScreenProps<"CrisisDetail">): 
   const result = useCrisis(route.params.crisisId);
 
   return (
-    <Screen title="Crisis logbook" leading="back" hasCrisisBanner={result.item?.status !== "open"}>
+    <Screen
+      title="Crisis logbook"
+      leading="back"
+      crisisBanner={
+        result.item?.status === "open" ? <OpenCrisisHeader crisis={result.item} /> : undefined
+      }
+    >
       {result.item ? (
         <CrisisLogbook crisis={result.item} />
       ) : (

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { CrisisLogbook } from "../components/crisis/crisis-logbook";
+import { OpenCrisisHeader } from "../components/crisis/open-crisis-header";
 import { Screen } from "../components/shared/screen";
 import { useOpenCrisis } from "../hooks/use-crisis";
 
@@ -9,7 +10,7 @@ export function CrisisScreen(): ReactElement {
   const crisis = useOpenCrisis();
 
   return (
-    <Screen title="Crisis" hasCrisisBanner={false}>
+    <Screen title="Crisis" crisisBanner={crisis && <OpenCrisisHeader crisis={crisis} />}>
       {crisis && <CrisisLogbook key={crisis.id} crisis={crisis} />}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { APP_NAME } from "../constants/brand";
 /** The home screen of an external user, who has no access between crises. */
 export function NoCrisisScreen() {
   return (
-    <Screen title={APP_NAME} hasCrisisBanner={false}>
+    <Screen title={APP_NAME} crisisBanner={null}>
       <ScreenScroll>
         <EmptyState
           icon="crisis-alert"

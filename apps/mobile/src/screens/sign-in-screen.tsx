@@ -30,8 +30,8 @@ const ISSUE_NOTICES = {
 } as const;
 
 export function SignInScreen() {
-  const { status, signInIssue, signIn } = useSession();
-  const unsentCount = useUnsentCount();
+  const { status, signInIssue, expiredUserId, signIn } = useSession();
+  const unsentCount = useUnsentCount(expiredUserId);
   const isSigningIn = status === "signingIn";
 
   return (

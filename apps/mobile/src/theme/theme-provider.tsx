@@ -27,7 +27,7 @@ export function useAppearance(): AppearanceSetting {
 }
 
 interface ThemeProviderProps {
-  adapters: Pick<Adapters, "storage">;
+  adapters: Pick<Adapters, "storage" | "setNativeAppearance">;
   children: ReactNode;
 }
 
@@ -42,6 +42,11 @@ export function ThemeProvider({ adapters, children }: ThemeProviderProps) {
       () => setAppearance("system"),
     );
   }, [adapters]);
+
+  // Dialogs, pickers and the map are native views, which the theme's colours do not reach.
+  useEffect(() => {
+    if (appearance) adapters.setNativeAppearance(appearance);
+  }, [adapters, appearance]);
 
   const setting = useMemo(
     () =>

@@ -117,7 +117,7 @@ export const darkTheme: Theme = {
   traffic: { ...lightTheme.traffic, blocked: "#B91C1C" },
   shadows: {
     card: "0 1px 2px #00000040",
-    floating: "0 3px 10px #00000080",
+    floating: "0 0 0 1px #FFFFFF1F, 0 3px 10px #00000080",
     pin: "0 1px 4px #00000099",
   },
 };

@@ -5,6 +5,7 @@ import type { Alarm } from "../../api/types";
 import { ALARM_SEVERITIES, ALARM_STATE_LABELS, EQUIPMENT_KINDS } from "../../constants/labels";
 import { spacing } from "../../theme";
 import { formatDateTime, formatDuration, formatTimeRange } from "../../utils/format-time";
+import { buildSpokenLabel } from "../../utils/record-text";
 import { AppText } from "../shared/app-text";
 import { Badge } from "../shared/badge";
 import { Card } from "../shared/card";
@@ -54,7 +55,7 @@ export const AlarmRow = memo(function AlarmRow({
   return (
     <Card
       accent={tone}
-      accessibilityLabel={[title, ...details, badgeLabel, times].join(", ")}
+      accessibilityLabel={buildSpokenLabel([title, ...details, badgeLabel, times])}
       onPress={onPress && (() => onPress(alarm))}
       style={styles.card}
     >

@@ -4,7 +4,7 @@ import type { Alert } from "../../api/types";
 import { ALERT_SEVERITIES } from "../../constants/labels";
 import { useServerNow } from "../../hooks/use-server-time";
 import { spacing } from "../../theme";
-import { formatDateTime, formatDuration, formatTimeAgo } from "../../utils/format-time";
+import { formatDateTime, formatDuration } from "../../utils/format-time";
 import { AppText } from "../shared/app-text";
 import { Badge } from "../shared/badge";
 import { Card } from "../shared/card";
@@ -23,13 +23,7 @@ export function AlertDetails({ alert }: { alert: Alert }) {
 
   return (
     <ScreenScroll>
-      {endedAt && (
-        <Notice
-          tone="green"
-          icon="check-circle"
-          message={`This alert ended ${formatTimeAgo(endedAt, nowMs)}.`}
-        />
-      )}
+      {endedAt && <Notice tone="green" icon="check-circle" message="This alert has ended." />}
       <Card accent={endedAt ? "gray" : severity.tone} style={styles.summary}>
         <SplitRow>
           <Badge {...severity} />

@@ -5,6 +5,7 @@ import type { Alert } from "../../api/types";
 import { ALERT_SEVERITIES } from "../../constants/labels";
 import { spacing } from "../../theme";
 import { formatDateTime } from "../../utils/format-time";
+import { buildSpokenLabel } from "../../utils/record-text";
 import { AppText } from "../shared/app-text";
 import { Badge } from "../shared/badge";
 import { Card } from "../shared/card";
@@ -25,13 +26,13 @@ export const AlertRow = memo(function AlertRow({ alert, nowMs, onPress }: AlertR
   return (
     <Card
       accent={severity.tone}
-      accessibilityLabel={[
+      accessibilityLabel={buildSpokenLabel([
         severity.label,
         alert.message,
         alert.source,
         since,
         acknowledgement,
-      ].join(", ")}
+      ])}
       onPress={() => onPress(alert)}
       style={styles.card}
     >

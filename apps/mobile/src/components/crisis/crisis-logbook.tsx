@@ -11,7 +11,6 @@ import { spacing } from "../../theme";
 import { Timeline } from "../entries/timeline";
 import { FloatingButton } from "../shared/floating-button";
 import { ClosedCrisisHeader } from "./closed-crisis-header";
-import { OpenCrisisHeader } from "./open-crisis-header";
 
 /** One crisis and its timeline: writable while it is open, read-only once it is closed. */
 export function CrisisLogbook({ crisis }: { crisis: Crisis }): ReactElement {
@@ -25,7 +24,6 @@ export function CrisisLogbook({ crisis }: { crisis: Crisis }): ReactElement {
 
   return (
     <>
-      {isOpen && <OpenCrisisHeader crisis={crisis} />}
       <Timeline
         list={list}
         pendingEntries={pendingEntries}

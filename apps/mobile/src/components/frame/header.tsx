@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useUnsentCount } from "../../hooks/use-outbox";
 import { useSession } from "../../hooks/use-session";
-import { BAR_MAX_FONT_SCALE, fixedColors, spacing, TOUCH_TARGET } from "../../theme";
+import { BAR_MAX_FONT_SCALE, fixedColors, TOUCH_TARGET } from "../../theme";
 import { AppText } from "../shared/app-text";
 import { Avatar } from "../shared/avatar";
 import { CountBadge } from "../shared/count-badge";
@@ -25,10 +24,9 @@ export interface HeaderProps {
   leading?: "profile" | keyof typeof DISMISS_BUTTONS;
   /** Replaces going back. */
   onLeadingPress?: () => void;
-  trailing?: ReactNode;
 }
 
-export function Header({ title, leading = "profile", onLeadingPress, trailing }: HeaderProps) {
+export function Header({ title, leading = "profile", onLeadingPress }: HeaderProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
@@ -55,10 +53,7 @@ export function Header({ title, leading = "profile", onLeadingPress, trailing }:
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.trailing]}>
-        {trailing}
-        {leading === "profile" && <OutboxButton />}
-      </View>
+      <View style={styles.side}>{leading === "profile" && <OutboxButton />}</View>
     </View>
   );
 }
@@ -100,17 +95,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     backgroundColor: fixedColors.header,
   },
-  // Both sides grow equally, which centres the title whatever they hold.
-  side: {
-    flexGrow: 1,
-    flexShrink: 0,
-    flexBasis: TOUCH_TARGET * 2,
-    flexDirection: "row",
-    alignItems: "center",
-    height: HEADER_HEIGHT,
-  },
-  trailing: { justifyContent: "flex-end" },
-  title: { flexShrink: 1, fontSize: 17, lineHeight: 22, paddingHorizontal: spacing.xs },
+  side: { width: TOUCH_TARGET, height: HEADER_HEIGHT, justifyContent: "center" },
+  title: { flex: 1, fontSize: 17, lineHeight: 22, textAlign: "center" },
   profileButton: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -12,8 +12,6 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
-export const LARGE_BUTTON_HEIGHT = 52;
-
 const CONTENT_COLORS = {
   primary: "onPrimary",
   danger: "onPrimary",
@@ -81,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
   },
-  large: { minHeight: LARGE_BUTTON_HEIGHT, paddingHorizontal: spacing.lg, gap: spacing.sm },
+  large: { minHeight: 52, paddingHorizontal: spacing.lg, gap: spacing.sm },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md, gap: spacing.xs },
   primary: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.crisis },

@@ -14,7 +14,9 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone = "gray", action }: EmptyStateProps) {
-  const backgroundColor = useTheme().tones[tone].fill;
+  const { colors, tones } = useTheme();
+  // The grey fill is too close to the page to read as a shape.
+  const backgroundColor = tone === "gray" ? colors.track : tones[tone].fill;
   return (
     <View style={styles.container}>
       <View style={[styles.disc, { backgroundColor }]}>

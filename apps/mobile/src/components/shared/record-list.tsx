@@ -86,6 +86,7 @@ export function RecordList<Item>({
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       }}
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,

@@ -8,13 +8,13 @@ import { CrisisBanner } from "../frame/crisis-banner";
 import { Header, type HeaderProps } from "../frame/header";
 
 interface ScreenProps extends HeaderProps {
-  /** False on a screen that already shows the open crisis. */
-  hasCrisisBanner?: boolean;
+  /** Drawn in place of the crisis banner, on a screen that is about the open crisis. */
+  crisisBanner?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a signed-in screen: header, banners and page. */
-export function Screen({ hasCrisisBanner = true, children, ...headerProps }: ScreenProps) {
+export function Screen({ crisisBanner, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A screen with a close button is a form, which a stray tap on the banner must not leave.
@@ -23,8 +23,9 @@ export function Screen({ hasCrisisBanner = true, children, ...headerProps }: Scr
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...headerProps} />
+      {crisisBanner}
       <View aria-live="polite">
-        {hasCrisisBanner && <CrisisBanner isLink={!isForm} />}
+        {crisisBanner === undefined && <CrisisBanner isLink={!isForm} />}
         <ConnectionBanner />
       </View>
       <View style={styles.body}>{children}</View>
