@@ -1,3 +1,4 @@
+import { notifyManager } from "@tanstack/react-query";
 import { act } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 
@@ -16,10 +17,24 @@ import { FakeDatePicker, FakeVideoPlayer } from "./fake-views";
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
+const pendingNotifications: (() => void)[] = [];
+
+function flushNotifications(): void {
+  for (const notify of pendingNotifications.splice(0)) notify();
+}
+
+// TanStack Query notifies React on a 0 ms timer, which Jest postpones by 1 ms when it is set from
+// another timer. `advanceTime` flushes those notifications, so that tests can use exact durations.
+notifyManager.setScheduler((notify) => {
+  pendingNotifications.push(notify);
+  setTimeout(flushNotifications, 0);
+});
+
 /** A phone and its server. Turns on Jest's fake timers at `NOW_MS`, and drops any earlier ones. */
 export function createTestDevice() {
   jest.useFakeTimers({ now: NOW_MS });
   jest.clearAllTimers();
+  pendingNotifications.length = 0;
   const server = new FakeServer();
   const files = new FakeFileStore();
   const parts = {
@@ -50,7 +65,12 @@ export function createTestDevice() {
 export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   // A render can start work of its own, such as a query.
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  do {
+    await act(async () => {
+      flushNotifications();
+      await jest.advanceTimersByTimeAsync(0);
+    });
+  } while (pendingNotifications.length > 0);
 }
 
 /** Leaves the device as an earlier sign-in by `user` would, whatever the network's state. */

@@ -39,7 +39,8 @@ export function useHistory<T extends SyncedRow>(
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: ({ state }) => shouldFetchAtOnce || state.data !== undefined,
+    // Once it has been fetched, it stays enabled so that a sync can refresh it or retry its failure.
+    enabled: ({ state }) => shouldFetchAtOnce || state.dataUpdateCount + state.errorUpdateCount > 0,
   });
 
   const rows = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);

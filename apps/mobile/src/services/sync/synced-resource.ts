@@ -80,6 +80,7 @@ export class SyncedResource<TData, TStored = unknown> {
   protected cursor: SyncCursor | null = null;
   protected readonly restoration: Promise<void>;
 
+  private isSyncRequested = false;
   private isReloadRequested = false;
   private isStopped = false;
   /** Counts erasures, so that a read that started before one cannot bring the data back. */
@@ -106,6 +107,7 @@ export class SyncedResource<TData, TStored = unknown> {
 
   /** Fetches the changes, or with `isReload` the whole window. Resolves to the error, or null. */
   async syncData({ isReload = false } = {}): Promise<unknown> {
+    this.isSyncRequested = true;
     this.isReloadRequested ||= isReload;
     await this.runSync();
     return this.state.error;
@@ -114,6 +116,7 @@ export class SyncedResource<TData, TStored = unknown> {
   eraseData(error: unknown = null): void {
     const { queryClient } = this.context;
     this.generation += 1;
+    this.isSyncRequested = false;
     this.cursor = null;
     this.cacheWriter.cancelPendingRun();
     this.publishState({ data: this.source.emptyData, isLoaded: false, error });
@@ -179,9 +182,10 @@ export class SyncedResource<TData, TStored = unknown> {
 
   private async fetchAndApply(): Promise<void> {
     await this.restoration;
-    if (this.isStopped) return;
+    if (this.isStopped || !this.isSyncRequested) return;
     const { generation } = this;
     const syncedUntil = this.isReloadRequested ? null : this.getUsableCursor();
+    this.isSyncRequested = false;
     this.isReloadRequested = false;
     try {
       const update = await this.source.fetchUpdate(syncedUntil);

@@ -1,0 +1,222 @@
+import { act } from "@testing-library/react-native";
+
+import { buildAlarm, buildEvent, buildLogEntry, getTimeMinutesAgo } from "../../../test/factories";
+import { renderHookWithServices } from "../../../test/render-with-services";
+import { advanceTime, createTestDevice } from "../../../test/test-device";
+import { useAlarms, useEquipmentSummary } from "../use-alarms";
+import { useConnectionStatus } from "../use-connection";
+import { useEvents } from "../use-events";
+import { useLogbook } from "../use-logbook";
+
+const listIds = ({ items }) => items.map(({ id }) => id);
+
+/** Entry `n` was written `n` minutes ago. */
+function createDeviceWithLogbook(entryCount) {
+  const device = createTestDevice();
+  const entries = Array.from({ length: entryCount }, (_, index) =>
+    buildLogEntry({ id: `entry-${index}`, createdAt: getTimeMinutesAgo(index) }),
+  );
+  device.server.logEntries.put(...entries);
+  return device;
+}
+
+/** One alarm on the old camera is outside the window, and one on the new camera is inside it. */
+function createDeviceWithAlarmHistory() {
+  const device = createTestDevice();
+  const buildCleared = (overrides) => buildAlarm({ state: "cleared", ...overrides });
+  device.server.alarms.put(
+    buildCleared({ id: "old", equipmentName: "Old camera", raisedAt: getTimeMinutesAgo(900) }),
+    ...Array.from({ length: 250 }, () => buildCleared()),
+    buildAlarm({ id: "new", equipmentName: "New caméra" }),
+  );
+  return device;
+}
+
+async function loadMore(result) {
+  act(() => result.current.loadMore());
+  await advanceTime();
+}
+
+describe("paging", () => {
+  it("starts with the 200 most recent rows", async () => {
+    const device = createDeviceWithLogbook(350);
+
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+
+    expect([result.current.items.length, result.current.hasMore]).toEqual([200, true]);
+  });
+
+  it("adds older rows on the first request for more", async () => {
+    const device = createDeviceWithLogbook(350);
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+
+    await loadMore(result);
+
+    expect(result.current.items).toHaveLength(300);
+  });
+
+  it("reaches the oldest row with no gap or duplicate while new rows arrive", async () => {
+    const device = createDeviceWithLogbook(350);
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+
+    await loadMore(result);
+    device.server.logEntries.put(buildLogEntry({ id: "live", createdAt: getTimeMinutesAgo(-1) }));
+    await advanceTime();
+    await loadMore(result);
+
+    const storedIds = Array.from({ length: 350 }, (_, index) => `entry-${index}`);
+    expect(listIds(result.current)).toEqual(["live", ...storedIds]);
+    expect(result.current.hasMore).toBe(false);
+  });
+
+  it("removes a row of the loaded history when it is deleted", async () => {
+    const device = createDeviceWithLogbook(250);
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+    await loadMore(result);
+
+    const entry = device.server.logEntries.get("entry-249");
+    device.server.logEntries.put({ ...entry, deletedAt: getTimeMinutesAgo(0) });
+    await advanceTime();
+
+    expect(result.current.items.at(-1).id).toBe("entry-248");
+  });
+
+  it("does not let a failed page pass for the end of the list", async () => {
+    const device = createDeviceWithLogbook(250);
+    const useView = () => ({ ...useLogbook(), connection: useConnectionStatus() });
+    const { result } = await renderHookWithServices(useView, { device });
+    device.server.refuse("GET /logbook", 503, "service_unavailable", { times: 1 });
+
+    await loadMore(result);
+
+    expect(result.current.connection).toBe("offline");
+  });
+
+  it("offers more again once the server has recovered", async () => {
+    const device = createDeviceWithLogbook(250);
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+    device.server.refuse("GET /logbook", 503, "service_unavailable", { times: 1 });
+    await loadMore(result);
+
+    await advanceTime(30_000);
+    await loadMore(result);
+
+    expect(result.current.items).toHaveLength(250);
+  });
+});
+
+describe("filters", () => {
+  it("finds the entries of a date range outside the window", async () => {
+    const device = createDeviceWithLogbook(350);
+    const range = { from: getTimeMinutesAgo(302), to: getTimeMinutesAgo(300) };
+
+    const { result } = await renderHookWithServices(() => useLogbook(range), { device });
+
+    expect(listIds(result.current)).toEqual(["entry-301", "entry-302"]);
+  });
+
+  it("loads closed events from the server", async () => {
+    const device = createTestDevice();
+    device.server.events.put(buildEvent({ id: "closed", status: "closed" }), buildEvent());
+
+    const { result } = await renderHookWithServices(() => useEvents({ status: "closed" }), {
+      device,
+    });
+
+    expect(listIds(result.current)).toEqual(["closed"]);
+  });
+
+  it("reports closed events as unavailable offline, not as none", async () => {
+    const { result, device, rerender } = await renderHookWithServices(useEvents);
+    act(() => device.network.setConnected(false));
+
+    rerender({ status: "closed" });
+    await advanceTime();
+
+    expect(result.current.status).toBe("offline");
+  });
+});
+
+describe("search", () => {
+  async function renderSearch(device, ...typedTexts) {
+    const view = await renderHookWithServices(useAlarms, { device });
+    view.typeSearch = async () => {
+      for (const search of typedTexts) {
+        view.rerender({ search });
+        await advanceTime(100);
+      }
+      await advanceTime(500);
+    };
+    return view;
+  }
+
+  it("covers the server's history when online", async () => {
+    const { result, typeSearch } = await renderSearch(createDeviceWithAlarmHistory(), "camera");
+
+    await typeSearch();
+
+    expect(listIds(result.current)).toEqual(["new", "old"]);
+  });
+
+  it("covers the cache when offline", async () => {
+    const device = createDeviceWithAlarmHistory();
+    const { result, typeSearch } = await renderSearch(device, "camera");
+    act(() => device.network.setConnected(false));
+
+    await typeSearch();
+
+    expect(listIds(result.current)).toEqual(["new"]);
+  });
+
+  it("is repeated on the server when the connection returns", async () => {
+    const device = createDeviceWithAlarmHistory();
+    const { result, typeSearch } = await renderSearch(device, "camera");
+    act(() => device.network.setConnected(false));
+    await typeSearch();
+
+    act(() => device.network.setConnected(true));
+    await advanceTime();
+
+    expect(listIds(result.current)).toEqual(["new", "old"]);
+  });
+
+  it("is sent only once the user pauses", async () => {
+    const device = createDeviceWithAlarmHistory();
+    const { typeSearch } = await renderSearch(device, "c", "ca", "cam ");
+
+    await typeSearch();
+
+    const searches = device.server.listRequests("GET /alarms").map(({ params }) => params.search);
+    expect(searches.filter(Boolean)).toEqual(["cam"]);
+  });
+
+  it("is loading, not empty, until the server has answered", async () => {
+    const device = createDeviceWithAlarmHistory();
+    const { result, typeSearch } = await renderSearch(device, "old");
+    device.server.delay("GET /alarms", 5_000);
+
+    await typeSearch();
+
+    expect(result.current.status).toBe("loading");
+  });
+
+  it("takes in a live row that matches, and no other", async () => {
+    const device = createDeviceWithAlarmHistory();
+    const { result, typeSearch } = await renderSearch(device, "old");
+    await typeSearch();
+
+    device.server.alarms.put(buildAlarm({ id: "live", equipmentName: "Old sign" }), buildAlarm());
+    await advanceTime();
+
+    expect(listIds(result.current)).toEqual(["live", "old"]);
+  });
+});
+
+it("counts an equipment's alarms again when it raises another", async () => {
+  const { result, device } = await renderHookWithServices(() => useEquipmentSummary("sign-4"));
+
+  device.server.alarms.put(buildAlarm({ equipmentId: "sign-4" }));
+  await advanceTime();
+
+  expect(result.current).toEqual({ raisedLast24Hours: 1 });
+});
