@@ -9,6 +9,7 @@ from gantry.core.migrations import migrate_database
 from tests.support.databases import create_empty_database, reset_tables
 from tests.support.environment import CENTRE_API_KEY, TOKEN_SECRET, build_settings
 from tests.support.factories import create_id
+from tests.support.login_service import FakeLoginService
 from tests.support.servers import serve_on_loopback
 
 
@@ -62,6 +63,15 @@ async def server_url(app):
     """The app's address on a real port, for WebSockets."""
     async with serve_on_loopback(app) as url:
         yield url
+
+
+@pytest.fixture
+async def login_service(settings):
+    """A running provider, which the app's settings name as their issuer."""
+    service = FakeLoginService()
+    async with serve_on_loopback(service) as url:
+        service.issuer = settings.oidc_issuer = url
+        yield service
 
 
 @pytest.fixture

@@ -3,11 +3,15 @@ from pydantic import Field, StrictBool
 from gantry.auth.permissions import Permission, Profile
 from gantry.core.schemas import RequestModel, ResponseModel, Timestamp
 
+PRINTABLE_ASCII = r"^[ -~]+$"
+
 
 class SessionCreate(RequestModel):
-    code: str = Field(min_length=1, max_length=4096, description="The authorization code from the login service.")
-    code_verifier: str = Field(min_length=43, max_length=128, description="The PKCE verifier (RFC 7636).")
-    redirect_uri: str = Field(min_length=1, max_length=2048)
+    code: str = Field(min_length=1, max_length=4096, pattern=PRINTABLE_ASCII, description="The authorization code.")
+    code_verifier: str = Field(
+        min_length=43, max_length=128, pattern=PRINTABLE_ASCII, description="The PKCE verifier (RFC 7636)."
+    )
+    redirect_uri: str = Field(min_length=1, max_length=2048, pattern=PRINTABLE_ASCII)
     nonce: str = Field(min_length=16, max_length=255, description="The nonce of the authorization request.")
 
 

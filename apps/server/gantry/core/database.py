@@ -1,11 +1,13 @@
+import ssl
 from contextlib import AbstractAsyncContextManager
 from datetime import datetime
 from typing import Any
 
-from pymysql.constants import ER, FIELD_TYPE
+from pymysql.constants import FIELD_TYPE
 from pymysql.converters import decoders
-from sqlalchemy import URL, make_url
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import InterfaceError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
 POOL_SIZE = 10
@@ -19,11 +21,23 @@ def build_driver_url(database_url: str, driver: str) -> URL:
     return make_url(database_url).set(drivername=f"mysql+{driver}").update_query_dict({"charset": "utf8mb4"})
 
 
+def translate_closed_transport(context: ExceptionContext) -> Exception | None:
+    """uvloop raises RuntimeError on a connection that was reset. SQLAlchemy would return that one to the pool."""
+    error = context.original_exception
+    if not isinstance(error, RuntimeError):
+        return None
+    context.is_disconnect = True
+    return InterfaceError(context.statement, None, error, connection_invalidated=True)
+
+
 def create_pooled_engine(database_url: str, **options: Any) -> AsyncEngine:
+    url = build_driver_url(database_url, "aiomysql")
+    # SQLAlchemy passes ssl_ca on in the form that PyMySQL takes, but aiomysql needs a context.
+    ca_files = url.normalized_query.get("ssl_ca")
     # There is no ping before a query and no reset after it: each would cost a round trip per request. When a
     # connection is found dead, that request gets a 503 and SQLAlchemy replaces every connection of the pool.
-    return create_async_engine(
-        build_driver_url(database_url, "aiomysql"),
+    engine = create_async_engine(
+        url,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -33,11 +47,14 @@ def create_pooled_engine(database_url: str, **options: Any) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "ssl": ssl.create_default_context(cafile=ca_files[0]) if ca_files else None,
             # The driver's own DATETIME parser is a regular expression, and the largest cost of reading a list.
             "conv": decoders | {FIELD_TYPE.DATETIME: datetime.fromisoformat},
         },
         **options,
     )
+    event.listen(engine.sync_engine, "handle_error", translate_closed_transport)
+    return engine
 
 
 class Database:
@@ -61,7 +78,3 @@ class Database:
     async def close_connections(self) -> None:
         await self.read_engine.dispose()
         await self.write_engine.dispose()
-
-
-def is_duplicate_key(error: IntegrityError) -> bool:
-    return error.orig is not None and error.orig.args[0] == ER.DUP_ENTRY

@@ -42,7 +42,7 @@ class RoadIndex:
     def describe_location(self, lat: float, lng: float) -> str:
         """Returns the name of the nearest named segment within 100 m, or else the coordinates."""
         point = shapely.points(project_to_mercator(np.array([[lng, lat]]))[0])
-        max_distance = MAX_ROAD_DISTANCE_METRES / math.cos(math.radians(lat))
+        max_distance = MAX_ROAD_DISTANCE_METRES / math.cos(math.radians(min(abs(lat), MAX_PROJECTED_LATITUDE)))
         indexes = self.tree.query_nearest(point, max_distance=max_distance, all_matches=False)
         return self.names[int(indexes[0])] if len(indexes) else f"{lat:.5f}, {lng:.5f}"
 
