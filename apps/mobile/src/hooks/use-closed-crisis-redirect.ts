@@ -1,8 +1,7 @@
 import {
   getFocusedRouteNameFromRoute,
-  useIsFocused,
   useNavigation,
-  useRoute,
+  useNavigationState,
 } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 
@@ -15,11 +14,13 @@ import { usePermission } from "./use-session";
  */
 export function useClosedCrisisRedirect(): void {
   const navigation = useNavigation();
-  const isHomeFocused = useIsFocused();
-  const isCrisisTabSelected = getFocusedRouteNameFromRoute(useRoute()) === "Crisis";
+  const isCrisisTabVisible = useNavigationState(({ routes, index }) => {
+    const topRoute = routes[index];
+    return topRoute !== undefined && getFocusedRouteNameFromRoute(topRoute) === "Crisis";
+  });
   const canReadClosedCrises = usePermission("logbook:read");
   const openCrisisId = useOpenCrisis()?.id;
-  const visibleCrisisId = isHomeFocused && isCrisisTabSelected ? openCrisisId : undefined;
+  const visibleCrisisId = isCrisisTabVisible ? openCrisisId : undefined;
   const previousCrisisIdRef = useRef(visibleCrisisId);
 
   useEffect(() => {
