@@ -11,12 +11,12 @@ import { getMediaRefusalMessage } from "../utils/media-refusal-message";
 import { useConfig } from "./use-config";
 import { useAdapters } from "./use-services";
 
-interface Attachments extends Pick<DraftValues, "attachments" | "pickedMedia"> {
+export interface Attachments extends Pick<DraftValues, "attachments" | "pickedMedia"> {
   remainingCount: number;
   /** The fraction that is compressed of each picked video, by id. */
   compressionFractions: Record<string, number>;
   /** Why the last pick, or a part of it, was not attached. */
-  refusalMessage: string | null;
+  refusalMessages: string[];
   addMedia: (pickMedia: () => Promise<PickedMedia[]>) => Promise<void>;
   cancelPickedMedia: (pickedId: string) => void;
   removeAttachment: (attachment: Attachment) => void;
@@ -29,7 +29,7 @@ export function useAttachments(submissionId: string): Attachments {
   const { control, getValues, setValue, getFieldState, trigger } = useFormContext<DraftValues>();
   const [attachments, pickedMedia] = useWatch({ control, name: ["attachments", "pickedMedia"] });
   const [compressionFractions, setCompressionFractions] = useState<Record<string, number>>({});
-  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const [refusalMessages, setRefusalMessages] = useState<string[]>([]);
   const remainingCount = limits.maxMediaCount - attachments.length - pickedMedia.length;
   const nextPickedId = pickedMedia[0]?.id;
 
@@ -53,7 +53,8 @@ export function useAttachments(submissionId: string): Attachments {
       (error: unknown) => {
         if (isCancelled) return;
         playHaptic("error");
-        setRefusalMessage(getMediaRefusalMessage(error, picked.kind, limits));
+        const message = getMediaRefusalMessage(error, picked.kind, limits);
+        setRefusalMessages((messages) => [...new Set([...messages, message])]);
         setValue("pickedMedia", getValues("pickedMedia").slice(1));
       },
     );
@@ -63,19 +64,18 @@ export function useAttachments(submissionId: string): Attachments {
   }, [nextPickedId, files, mediaProcessor, limits, submissionId, getValues, setValue]);
 
   async function addMedia(pickMedia: () => Promise<PickedMedia[]>): Promise<void> {
-    setRefusalMessage(null);
+    setRefusalMessages([]);
     try {
       const picked = await pickMedia();
       if (picked.length > remainingCount) {
-        setRefusalMessage(
-          `You can attach ${limits.maxMediaCount} photos and videos at most, so the rest were left out.`,
-        );
+        const message = `The limit is ${limits.maxMediaCount} photos and videos, so the rest were left out.`;
+        setRefusalMessages([message]);
       }
       setValue("pickedMedia", appendPickedMedia(getValues(), picked.slice(0, remainingCount)));
       // A comment or entry without text is valid once it has media.
       if (getFieldState("text").invalid) await trigger("text");
     } catch {
-      setRefusalMessage("Your photos and videos could not be opened. Try again.");
+      setRefusalMessages(["The camera or library could not be opened. Try again."]);
     }
   }
 
@@ -87,7 +87,7 @@ export function useAttachments(submissionId: string): Attachments {
   }
 
   function removeAttachment(attachment: Attachment): void {
-    setRefusalMessage(null);
+    setRefusalMessages([]);
     const others = getValues("attachments").filter(({ id }) => id !== attachment.id);
     setValue("attachments", others, { shouldValidate: true });
     void removeAttachmentFiles(files, attachment);
@@ -98,7 +98,7 @@ export function useAttachments(submissionId: string): Attachments {
     pickedMedia,
     remainingCount,
     compressionFractions,
-    refusalMessage,
+    refusalMessages,
     addMedia,
     cancelPickedMedia,
     removeAttachment,

@@ -1,7 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { MediaSource, PickedMedia } from "../../adapters/types";
 import { useAttachments } from "../../hooks/use-attachments";
@@ -10,14 +9,12 @@ import type { DraftAutosave } from "../../hooks/use-draft-autosave";
 import { useMediaPermissions } from "../../hooks/use-media-permissions";
 import { useAdapters } from "../../hooks/use-services";
 import type { DraftValues } from "../../schemas/draft";
-import { toMediaItem } from "../../services/media-preparation";
-import { radius, spacing } from "../../theme";
-import { getMediaLabel } from "../../utils/media-label";
-import { MediaThumbnail } from "../media/media-thumbnail";
+import { createThemedStyles, radius, spacing } from "../../theme";
 import { AppText } from "../shared/app-text";
+import { Icon, type IconName } from "../shared/icon";
 import { Notice } from "../shared/notice";
 import { Touchable } from "../shared/touchable";
-import { PreparingTile, RemoveButton, SourceTile, TILE_HEIGHT } from "./attachment-tiles";
+import { AttachmentRow } from "./attachment-row";
 import { FieldError } from "./field-error";
 
 interface AttachmentsFieldProps extends Pick<DraftAutosave, "runPicker"> {
@@ -31,19 +28,19 @@ function getDeniedMessage(hasCamera: boolean, hasLibrary: boolean): string | nul
 }
 
 export function AttachmentsField({ submissionId, runPicker }: AttachmentsFieldProps): ReactElement {
-  const navigation = useNavigation();
+  const styles = useStyles();
   const { mediaPicker, dialogs } = useAdapters();
   const { maxMediaCount, maxVideoSeconds } = useConfig().limits;
   const { errors } = useFormState<DraftValues>({ name: "attachments" });
   const { permissions, requestAccess } = useMediaPermissions();
   const media = useAttachments(submissionId);
 
-  const items = media.attachments.map(toMediaItem);
-  const hasRoom = media.remainingCount > 0;
   const hasCamera = permissions.camera !== "denied";
   const hasLibrary = permissions.library !== "denied";
   const deniedMessage = getDeniedMessage(hasCamera, hasLibrary);
-  const hasTiles = hasCamera || hasLibrary || media.remainingCount < maxMediaCount;
+  const isFull = media.remainingCount <= 0;
+  const countLabel = `${maxMediaCount - media.remainingCount} of ${maxMediaCount}`;
+  const hint = isFull ? "remove one to add another" : `videos up to ${maxVideoSeconds} s`;
 
   function openSource(source: MediaSource, openPicker: () => Promise<PickedMedia[]>): void {
     void media.addMedia(async () => ((await requestAccess(source)) ? runPicker(openPicker) : []));
@@ -59,61 +56,29 @@ export function AttachmentsField({ submissionId, runPicker }: AttachmentsFieldPr
 
   return (
     <View style={styles.field}>
-      {media.refusalMessage && <Notice tone="red" message={media.refusalMessage} />}
-      {hasTiles && (
-        <>
-          <View style={styles.grid}>
-            {media.attachments.map((attachment, index) => (
-              <View key={attachment.id} style={styles.cell}>
-                <Touchable
-                  aria-label={getMediaLabel(attachment, index, items.length)}
-                  onPress={() => navigation.navigate("MediaViewer", { items, initialIndex: index })}
-                >
-                  <MediaThumbnail item={toMediaItem(attachment)} style={styles.thumbnail} />
-                </Touchable>
-                <RemoveButton
-                  label={`Remove ${attachment.kind} ${index + 1}`}
-                  onPress={() => media.removeAttachment(attachment)}
-                />
-              </View>
-            ))}
-            {media.pickedMedia.map(({ id, kind }, index) => (
-              <View key={id} style={styles.cell}>
-                <PreparingTile
-                  label={`Preparing ${kind}`}
-                  fraction={media.compressionFractions[id]}
-                />
-                <RemoveButton
-                  label={`Remove ${kind} ${items.length + index + 1}`}
-                  onPress={() => media.cancelPickedMedia(id)}
-                />
-              </View>
-            ))}
-            {hasRoom && hasCamera && (
-              <>
-                <View style={[styles.cell, styles.sourceCell]}>
-                  <SourceTile
-                    icon="photo-camera"
-                    label="Camera"
-                    onPress={() => openCamera("photo")}
-                  />
-                </View>
-                <View style={[styles.cell, styles.sourceCell]}>
-                  <SourceTile icon="videocam" label="Video" onPress={() => openCamera("video")} />
-                </View>
-              </>
-            )}
-            {hasRoom && hasLibrary && (
-              <View style={[styles.cell, styles.sourceCell]}>
-                <SourceTile icon="photo-library" label="Library" onPress={openLibrary} />
-              </View>
-            )}
-          </View>
-          <AppText variant="caption" color="textSecondary">
-            {maxMediaCount - media.remainingCount} of {maxMediaCount} ·{" "}
-            {hasRoom ? `videos up to ${maxVideoSeconds} s` : "remove one to add another"}
-          </AppText>
-        </>
+      {media.refusalMessages.map((message) => (
+        <Notice key={message} tone="red" message={message} />
+      ))}
+      <AttachmentRow media={media} />
+      {!isFull && (hasCamera || hasLibrary) && (
+        <View style={styles.sources}>
+          {hasCamera && (
+            <>
+              <SourceButton
+                icon="photo-camera"
+                label="Camera"
+                onPress={() => openCamera("photo")}
+              />
+              <SourceButton icon="videocam" label="Video" onPress={() => openCamera("video")} />
+            </>
+          )}
+          {hasLibrary && (
+            <SourceButton icon="photo-library" label="Library" onPress={openLibrary} />
+          )}
+        </View>
+      )}
+      {(hasCamera || hasLibrary) && (
+        <AppText variant="caption" color="textSecondary">{`${countLabel} · ${hint}`}</AppText>
       )}
       <FieldError message={errors.attachments?.message} />
       {deniedMessage && (
@@ -128,10 +93,41 @@ export function AttachmentsField({ submissionId, runPicker }: AttachmentsFieldPr
   );
 }
 
-const styles = StyleSheet.create({
+interface SourceButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function SourceButton({ icon, label, onPress }: SourceButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.sourceButton}>
+      <Icon name={icon} color="link" />
+      <AppText variant="label" color="link">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ tones }) => ({
   field: { gap: spacing.sm },
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
-  cell: { width: "25%", padding: spacing.xs },
-  sourceCell: { flexGrow: 1 },
-  thumbnail: { width: "100%", height: TILE_HEIGHT, borderRadius: radius.md },
-});
+  sources: { flexDirection: "row", gap: spacing.sm },
+  sourceButton: {
+    flex: 1,
+    // With large text, the label wraps under the icon.
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: spacing.xs + 2,
+    minHeight: 52,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: tones.gray.accent,
+  },
+}));

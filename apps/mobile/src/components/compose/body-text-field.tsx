@@ -20,21 +20,23 @@ export function BodyTextField({ type }: { type: SubmissionTarget["type"] }): Rea
   const { textLabel, textPlaceholder } = SUBMISSION_LABELS[type];
   const limit = getTextLimit(type, useConfig().limits);
   const { field, fieldState } = useController<DraftValues, "text">({ name: "text" });
-  const length = countCodePoints(field.value);
+  const { ref, value, onChange, onBlur } = field;
+  const length = countCodePoints(value);
   const isCountVisible = length >= limit * COUNT_VISIBLE_FRACTION;
 
   return (
     // No maxLength: it would cut pasted text silently, and it counts an emoji twice.
     <TextField
+      ref={ref}
       label={textLabel}
       isLabelHidden={type === "event"}
       placeholder={textPlaceholder}
       multiline
       autoFocus={type === "comment"}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      error={getTextLengthError(field.value, limit) ?? fieldState.error?.message}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={getTextLengthError(value, limit) ?? fieldState.error?.message}
       hint={isCountVisible ? `${formatNumber(length)} of ${formatNumber(limit)}` : undefined}
       style={(type !== "event" || isCountVisible) && styles.tallInput}
     />

@@ -73,9 +73,14 @@ export function ComposeForm({
 
   function revealErrors(errors: FieldErrors<DraftValues>): void {
     playHaptic("error");
-    if (!errors.category && !errors.position) return scrollView.current?.scrollToEnd();
-    Keyboard.dismiss();
-    scrollView.current?.scrollTo({ y: 0 });
+    if (errors.category || errors.position) {
+      Keyboard.dismiss();
+      scrollView.current?.scrollTo({ y: 0 });
+    } else if (errors.text) {
+      form.setFocus("text");
+    } else {
+      scrollView.current?.scrollToEnd();
+    }
   }
 
   function submitForm(): void {

@@ -7,7 +7,7 @@ import type { EventKind } from "../../api/types";
 import type { GpsState } from "../../hooks/use-report-position";
 import type { DraftValues, ReportPosition } from "../../schemas/draft";
 import { ACCURACY_LIMIT_METRES, toReportPosition } from "../../services/location";
-import { radius, spacing, TOUCH_TARGET, useTheme } from "../../theme";
+import { radius, spacing, useTheme } from "../../theme";
 import { formatCoordinate, formatDistance, getDistanceMetres } from "../../utils/geo";
 import { MiniMap } from "../map/mini-map";
 import { AppText } from "../shared/app-text";
@@ -21,6 +21,8 @@ import { GpsProblemNotice } from "./gps-problem-notice";
 import { NearbyEventNotice } from "./nearby-event-notice";
 
 const MAP_HEIGHT = 96;
+const CAPTION_HEIGHT = 46;
+const SAME_SPOT_METRES = 5;
 
 interface PositionFieldProps {
   submissionId: string;
@@ -37,6 +39,7 @@ function getPositionLabel(position: ReportPosition, fix: PositionFix | null): st
     return `Your position, within ${Math.ceil(position.accuracyMetres)} m`;
   }
   if (distanceMetres === null) return `Pin at ${formatCoordinate(position)}`;
+  if (distanceMetres < SAME_SPOT_METRES) return "Pin at your position";
   return `Pin ${formatDistance(distanceMetres)} from you`;
 }
 
@@ -52,15 +55,16 @@ export function PositionField({
 
   if (!position) {
     return (
-      <View style={styles.field}>
-        <Card isPadded={false}>
-          <View style={styles.clip}>
-            <MissingPosition isLocating={!gps.problem} onOpenPinPicker={onOpenPinPicker} />
-            <GpsProblemNotice gps={gps} />
-          </View>
-        </Card>
-        <FieldError message={fieldState.error?.message} />
-      </View>
+      <Card isPadded={false}>
+        <View style={styles.clip}>
+          <MissingPosition
+            isLocating={!gps.problem}
+            error={fieldState.error?.message}
+            onOpenPinPicker={onOpenPinPicker}
+          />
+          <GpsProblemNotice gps={gps} />
+        </View>
+      </Card>
     );
   }
 
@@ -92,9 +96,14 @@ export function PositionField({
 
 interface MissingPositionProps extends Pick<PositionFieldProps, "onOpenPinPicker"> {
   isLocating: boolean;
+  error: string | undefined;
 }
 
-function MissingPosition({ isLocating, onOpenPinPicker }: MissingPositionProps): ReactElement {
+function MissingPosition({
+  isLocating,
+  error,
+  onOpenPinPicker,
+}: MissingPositionProps): ReactElement {
   const { colors } = useTheme();
 
   return (
@@ -109,9 +118,13 @@ function MissingPosition({ isLocating, onOpenPinPicker }: MissingPositionProps):
           <AppText variant="bodyStrong">
             {isLocating ? "Finding your position…" : "Pin required"}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {isLocating ? "This takes a few seconds." : "Show the control room where this is."}
-          </AppText>
+          {error ? (
+            <FieldError message={isLocating ? "Wait a moment, or drop a pin." : error} />
+          ) : (
+            <AppText variant="caption" color="textSecondary">
+              {isLocating ? "This takes a few seconds." : "Mark the spot on the map."}
+            </AppText>
+          )}
         </View>
       </View>
       <Button
@@ -126,18 +139,23 @@ function MissingPosition({ isLocating, onOpenPinPicker }: MissingPositionProps):
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs + 2 },
   clip: { borderRadius: radius.md, overflow: "hidden" },
   caption: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    minHeight: TOUCH_TARGET + 2,
+    minHeight: CAPTION_HEIGHT,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-  missing: { gap: spacing.lg, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.lg + 4 },
+  // As tall as the map with its caption, so that the form does not jump when the fix arrives.
+  missing: {
+    justifyContent: "center",
+    gap: spacing.lg,
+    minHeight: MAP_HEIGHT + CAPTION_HEIGHT,
+    padding: CARD_PADDING,
+  },
   statusRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   spinner: { width: 40, height: 40 },
 });
