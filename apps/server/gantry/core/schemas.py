@@ -81,8 +81,8 @@ RecordId = Annotated[
 
 Name = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
 CategoryId = Annotated[str, StringConstraints(min_length=1, max_length=MAX_CATEGORY_LENGTH)]
-Latitude = Annotated[float, Field(ge=-90, le=90, strict=True)]
-Longitude = Annotated[float, Field(ge=-180, le=180, strict=True)]
+Latitude = Annotated[float, Field(ge=-90, le=90, strict=True, allow_inf_nan=False)]
+Longitude = Annotated[float, Field(ge=-180, le=180, strict=True, allow_inf_nan=False)]
 
 
 class Page(ResponseModel, Generic[ItemT]):

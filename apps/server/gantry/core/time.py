@@ -10,7 +10,7 @@ def get_current_time() -> datetime:
 
 def format_timestamp(value: datetime) -> str:
     """Formats in UTC with six decimals, so that timestamps sort as strings."""
-    return value.astimezone(UTC).isoformat(timespec="microseconds").replace("+00:00", "Z")
+    return value.astimezone(UTC).isoformat("T", "microseconds").removesuffix("+00:00") + "Z"
 
 
 def convert_to_microseconds(value: datetime) -> int:

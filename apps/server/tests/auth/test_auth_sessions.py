@@ -48,7 +48,9 @@ async def test_reuse_after_the_successor_was_used_revokes_the_auth_session(agent
     assert get_problem(await agent.get("/me")) == (401, "token_invalid")
 
 
-async def test_access_token_expires_after_15_minutes(agent, time_machine):
+async def test_access_token_in_use_expires_after_15_minutes(agent, time_machine):
+    await agent.get("/me")
+
     time_machine.move_to(get_current_time() + timedelta(minutes=15, seconds=1))
 
     assert get_problem(await agent.get("/me")) == (401, "token_expired")
