@@ -1,6 +1,6 @@
 /* The installed font that is closest to a phone's. Icons name their own font in an inline style. */
 body,
-body :is(div, span, h1, h2, h3, button, input, textarea) {
+:root :is(div, span, h1, h2, h3, button, input, textarea) {
   font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, system-ui, sans-serif;
 }
 

@@ -1,4 +1,5 @@
 import type { MediaProcessor } from "@gantry/mobile/src/adapters/types";
+import { BlobSource, Input, MP4, QTFF } from "mediabunny";
 
 function loadVideo(uri: string): Promise<HTMLVideoElement> {
   return new Promise((resolve, reject) => {
@@ -14,8 +15,10 @@ export const previewVideoProcessor: Omit<MediaProcessor, "compressPhoto"> = {
     onProgress(1);
     return uri;
   },
+  /** Reads the container, because many browsers cannot decode the HEVC that phones record. */
   async measureVideoDurationSec(uri) {
-    return (await loadVideo(uri)).duration;
+    const source = new BlobSource(await (await fetch(uri)).blob());
+    return new Input({ source, formats: [MP4, QTFF] }).computeDuration();
   },
   async createVideoPoster(uri) {
     const video = await loadVideo(uri);
