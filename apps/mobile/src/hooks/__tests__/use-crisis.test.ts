@@ -98,6 +98,18 @@ describe("an external user", () => {
     expect(clearDiskCache).toHaveBeenCalled();
   });
 
+  it("loses the crisis's entries when only the profile shows that it has closed", async () => {
+    const { device, services } = await renderDuringCrisis();
+    device.server.drop("GET /crisis");
+
+    device.server.crises.put(CLOSED_CRISIS);
+    await advanceTime(5_000);
+
+    const entries = services.queryClient.getQueryData(["crisis-entries", "crisis-1", "window"]);
+    expect(entries.data.rows).toEqual([]);
+    expect(listStoredText(device)).not.toContain("Restricted");
+  });
+
   it("keeps nothing of one crisis when the next has opened meanwhile", async () => {
     const { result, device } = await renderDuringCrisis();
     act(() => device.network.setConnected(false));

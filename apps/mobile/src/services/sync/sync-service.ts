@@ -129,8 +129,10 @@ export class SyncService {
   }
 
   private followPermissions(user: Me, previousUser: Me): void {
-    const hasLostPermission = previousUser.permissions.some((name) => !hasPermission(user, name));
-    this.userSync?.handlePermissionChange(hasLostPermission);
+    const hasLostAny = previousUser.permissions.some((name) => !hasPermission(user, name));
+    const hasGainedAny = user.permissions.some((name) => !hasPermission(previousUser, name));
+    if (hasLostAny) this.userSync?.eraseAfterPermissionLoss();
+    if (hasGainedAny) void this.syncAll();
   }
 
   private eraseUserData(): void {

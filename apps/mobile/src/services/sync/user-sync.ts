@@ -109,13 +109,14 @@ export class UserSync {
     return this.resources.retainThread(thread);
   }
 
-  handlePermissionChange(hasLostPermission: boolean): void {
-    if (hasLostPermission) {
-      this.liveRows.discardRows();
-      this.eraseForbiddenResources();
-      this.eraseThreadsAndImages();
+  eraseAfterPermissionLoss(): void {
+    if (this.isExternalUser()) {
+      this.eraseCrisisAccess();
+      void this.syncResource(this.resources.crises);
+      return;
     }
-    void this.syncAll();
+    this.eraseForbiddenResources();
+    this.eraseThreadsAndImages();
   }
 
   private followConnectivity(): void {
@@ -170,9 +171,9 @@ export class UserSync {
   private followOpenCrisis(): void {
     const id = this.resources.crises.getData().rows.find(({ status }) => status === "open")?.id;
     if (id === this.openCrisis?.id) return;
-    const isExternal = this.dependencies.session.store.getState().user?.profile === "external";
-    const hasAccessEnded = isExternal && this.openCrisis !== null;
+    const hasAccessEnded = this.isExternalUser() && this.openCrisis !== null;
     this.openCrisis?.releaseEntries();
+    // This does not wait for `/me`, which shows no change if another crisis has opened since.
     if (hasAccessEnded) this.eraseCrisisAccess();
     this.openCrisis = id
       ? { id, releaseEntries: this.followThread(defineCrisisEntries(id)) }
@@ -180,7 +181,6 @@ export class UserSync {
     if (hasAccessEnded && id) void this.syncAll();
   }
 
-  /** Does not wait for `/me`: it may fail, and shows no change if another crisis has opened since. */
   private eraseCrisisAccess(): void {
     this.liveRows.discardRows();
     for (const resource of this.resources.listResources()) {
@@ -219,6 +219,10 @@ export class UserSync {
   private handleSyncError(error: unknown): void {
     if (isSyncFailure(error)) this.status.recordFailure();
     if (hasStatus(error, 403)) void ignoreFailure(this.dependencies.session.reloadUser());
+  }
+
+  private isExternalUser(): boolean {
+    return this.dependencies.session.store.getState().user?.profile === "external";
   }
 
   private isPermitted(permission: Permission): boolean {
