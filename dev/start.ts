@@ -29,7 +29,9 @@ await runCommand(async () => {
   }
   await prepareEnvironment(settings, services);
 
-  const { result } = concurrently(services, {
+  // With exec, a signal reaches the service itself and not only the shell that started it.
+  const commands = services.map((service) => ({ ...service, command: `exec ${service.command}` }));
+  const { result } = concurrently(commands, {
     killOthersOn: ["failure", "success"],
     killTimeout: SHUTDOWN_TIMEOUT_MS,
     padPrefix: true,

@@ -35,7 +35,11 @@ export async function openDatabase(databaseUrl: string): Promise<Connection> {
   const databaseName = decodeURIComponent(url.pathname.slice(1));
   let connection: Connection | undefined;
   try {
-    connection = await createConnection({ uri: new URL("/", url).href });
+    // Without TLS, MySQL 8 takes a password only encrypted with its public key.
+    connection = await createConnection({
+      uri: new URL("/", url).href,
+      allowPublicKeyRetrieval: true,
+    });
     await connection.query("CREATE DATABASE IF NOT EXISTS ?? CHARACTER SET utf8mb4", [
       databaseName,
     ]);

@@ -20,6 +20,7 @@ interface Fixtures {
 export { expect };
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   database: async ({}, provide) => {
     const connection = await openDatabase(settings.databaseUrl);
     await deleteAllRecords(connection);
