@@ -5,7 +5,7 @@ import type { Tokens } from "./types";
 
 export type TokenPair = Pick<Tokens, "accessToken" | "refreshToken">;
 
-export interface AuthSessionObserver {
+interface AuthSessionObserver {
   /** Awaited before the new tokens are used, so that a restart never reuses a rotated token. */
   onRefresh(tokens: TokenPair): Promise<void>;
   onExpiry(): void;

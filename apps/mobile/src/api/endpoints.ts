@@ -29,7 +29,7 @@ import { uploadMedia, type MediaUpload, type UploadOptions } from "./upload-medi
 /** The whole road network is far larger than any other response, and has no pages. */
 const ROAD_NETWORK_TIMEOUT_MS = 60_000;
 
-export interface RequestOptions {
+interface RequestOptions {
   /** Rejects with `session_ended` unless this user is the one signed in. */
   userId?: string;
   signal?: AbortSignal;

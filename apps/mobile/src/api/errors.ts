@@ -1,7 +1,7 @@
 import type { ErrorCode } from "./types";
 
 /** Failures that the app detects itself, as opposed to the codes that the server sends. */
-export type ClientErrorCode =
+type ClientErrorCode =
   | "network_error"
   | "timeout"
   /** The response is not the API's, such as a captive portal's page. */

@@ -12,7 +12,7 @@ export interface ApiRequest extends AxiosRequestConfig {
   isExpectedBody?: (body: Record<string, unknown>) => boolean;
 }
 
-export interface ResponseObserver {
+interface ResponseObserver {
   /** Called for each response that is the API's own, with its `Date` header. */
   onApiResponse(dateHeader: string): void;
   onUnreachable(): void;

@@ -7,7 +7,7 @@ import { useRefresh } from "./use-refresh";
 import { useServices } from "./use-services";
 
 /** "updating" means that the data on screen comes from the cache and is being synced. */
-export type ConnectionStatus = "online" | "updating" | "offline";
+type ConnectionStatus = "online" | "updating" | "offline";
 
 export function useConnectionStatus(): ConnectionStatus {
   const { connectivity, sync } = useServices();

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { NetworkMonitor, Unsubscribe } from "../adapters/types";
 
-export interface ConnectivityState {
+interface ConnectivityState {
   /** The phone has a network link, which may still lead nowhere. */
   isDeviceConnected: boolean;
   /** The latest request to finish got the API's own response. */

@@ -11,7 +11,7 @@ const TOKEN_REJECTED_CLOSE_CODE = 4401;
 
 export type LiveState = "connected" | "connecting" | "disconnected";
 
-export interface LiveObserver {
+interface LiveObserver {
   onStateChange(state: LiveState): void;
   onMessage(message: LiveMessage): void;
 }

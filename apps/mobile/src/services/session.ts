@@ -12,8 +12,8 @@ import type { ConfigService } from "./config-service";
 import { SessionStorage } from "./session-storage";
 import { ignoreFailure } from "./stored-value";
 
-export type SessionStatus = "restoring" | "signedOut" | "signingIn" | "notAuthorised" | "signedIn";
-export type SignInIssue = "cancelled" | "failed" | "unreachable" | "expired";
+type SessionStatus = "restoring" | "signedOut" | "signingIn" | "notAuthorised" | "signedIn";
+type SignInIssue = "cancelled" | "failed" | "unreachable" | "expired";
 
 export interface SessionState {
   status: SessionStatus;

@@ -22,9 +22,9 @@ const buildMany = (count, buildRow) => Array.from({ length: count }, (_, index) 
 const listIds = ({ items }) => items.map(({ id }) => id);
 
 /** Runs the app until it has synced and written its caches, then ends its process. */
-async function runAppOnce(device, useApp = async () => undefined) {
+async function runAppOnce(device, actOnServices = async () => undefined) {
   const services = await startServices(device, { user: buildUser() });
-  await useApp(services);
+  await actOnServices(services);
   await advanceTime(5_000);
   services.stop();
   device.server.requests.length = 0;
