@@ -68,13 +68,13 @@ def run_server(
         settings.media_directory.mkdir(parents=True, exist_ok=True)
     except OSError as error:
         exit_with_error(f"Cannot create MEDIA_DIRECTORY: {error}")
-    configure_logging()
+    configure_logging(settings.log_level)
     uvicorn.run(
         create_app(settings),
         host=host,
         port=port,
         log_config=None,
-        log_level="info",
+        log_level=settings.log_level,
         access_log=False,
         server_header=False,
         proxy_headers=False,
@@ -92,7 +92,7 @@ def start_worker() -> None:
     settings = load_settings(WorkerSettings)
     with report_database_errors():
         check_schema(settings.database_url)
-    configure_logging()
+    configure_logging(settings.log_level)
     run_worker(settings)
 
 

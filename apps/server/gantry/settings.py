@@ -2,7 +2,7 @@
 
 from functools import cached_property
 from pathlib import Path
-from typing import Annotated, NamedTuple, Self
+from typing import Annotated, Literal, NamedTuple, Self
 from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, BeforeValidator, Field, FilePath, HttpUrl, SecretStr, model_validator
@@ -70,6 +70,7 @@ class Settings(DatabaseSettings):
     centre_api_key: Annotated[list[Secret], NoDecode, BeforeValidator(split_commas)] = Field(min_length=1)
     media_directory: Path
     cors_origins: Annotated[list[str], NoDecode, BeforeValidator(split_commas)] = []
+    log_level: Literal["info", "warning", "error"] = "info"
     response_cache_bytes: int = Field(default=64 * MEBIBYTE, ge=0)
 
     authority_name: str

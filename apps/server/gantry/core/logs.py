@@ -5,7 +5,7 @@ import structlog
 from structlog.typing import Processor
 
 
-def configure_logging() -> None:
+def configure_logging(level: str) -> None:
     """Writes the server's and the libraries' logs to standard output, one JSON object a line."""
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
@@ -15,7 +15,7 @@ def configure_logging() -> None:
     ]
     structlog.configure(
         processors=[*processors, structlog.processors.JSONRenderer()],
-        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=structlog.WriteLoggerFactory(),
         cache_logger_on_first_use=True,
     )

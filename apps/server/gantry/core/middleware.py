@@ -88,7 +88,8 @@ def record_request(scope: Scope, status: int | None, duration_seconds: float) ->
     REQUEST_DURATION.labels(method, route, status).observe(duration_seconds)
     state = scope.get("state", {})
     # The query string is left out because it holds users' search text.
-    logger.info(
+    write_log = logger.error if status is not None and status >= 500 else logger.info
+    write_log(
         "request",
         method=method,
         path=scope["path"],
