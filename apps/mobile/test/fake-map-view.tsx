@@ -29,7 +29,7 @@ export function FakeMapView({ ref, lines, markers, ...props }: MapViewProps) {
       {markers.map((marker) => (
         <Pressable
           key={marker.id}
-          role={marker.onPress ? "button" : "img"}
+          role="button"
           aria-label={marker.accessibilityLabel}
           onPress={marker.onPress}
         >

@@ -14,7 +14,7 @@ const PALETTES = {
     label: "#5F6775",
   },
   dark: {
-    water: "#0C1A2C",
+    water: "#0F2742",
     park: "#172A22",
     streets: { local: "#273143", secondary: "#313C50", main: "#39455A", motorway: "#465269" },
     label: "#A8B0BD",

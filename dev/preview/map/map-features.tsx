@@ -1,5 +1,5 @@
 import L from "leaflet";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useState, type MouseEvent } from "react";
 import { createPortal } from "react-dom";
 
 import type { Coordinate, MapLine, MapMarker } from "@gantry/mobile/src/adapters/types";
@@ -16,13 +16,16 @@ const BUTTON_STYLE = {
 export function LeafletLines({ map, lines }: { map: L.Map; lines: readonly MapLine[] }) {
   useEffect(() => {
     const polylines = lines.map((line) =>
-      L.polyline([...line.points], {
-        color: line.color,
-        weight: line.width,
-        // Simplifying each pass of a retraced line differently would draw it twice.
-        smoothFactor: 0,
-        interactive: false,
-      }),
+      L.polyline(
+        line.points.map(([lng, lat]) => ({ lat, lng })),
+        {
+          color: line.color,
+          weight: line.width,
+          // Simplifying each pass of a retraced line differently would draw it twice.
+          smoothFactor: 0,
+          interactive: false,
+        },
+      ),
     );
     const group = L.layerGroup(polylines).addTo(map);
     return () => void group.remove();
@@ -35,26 +38,32 @@ export function LeafletMarker({ map, marker }: { map: L.Map; marker: MapMarker }
   const [element] = useState(() => document.createElement("div"));
   const { lat, lng } = marker.coordinate;
   const { size } = marker;
-  const handlePress = useEffectEvent(() => marker.onPress?.());
+  const handlePress = useEffectEvent(() => marker.onPress());
 
   useEffect(() => {
     const icon = L.divIcon({ html: element, className: "", iconSize: [size, size] });
-    // Leaflet's click, unlike the button's own, does not fire at the end of a drag.
-    const layer = L.marker([lat, lng], { icon, keyboard: false }).on("click", () => handlePress());
-    layer.addTo(map);
+    const layer = L.marker([lat, lng], { icon, keyboard: false }).addTo(map);
+    layer.on("click", () => handlePress());
     return () => void layer.remove();
   }, [map, element, lat, lng, size]);
 
+  // Leaflet takes pointer clicks, since it ignores the one that ends a drag. It would also ignore a
+  // keyboard's click after a drag.
+  function handleKeyboardClick(event: MouseEvent): void {
+    if (event.detail !== 0) return;
+    event.stopPropagation();
+    marker.onPress();
+  }
+
   return createPortal(
-    marker.onPress ? (
-      <button type="button" aria-label={marker.accessibilityLabel} style={BUTTON_STYLE}>
-        {marker.view}
-      </button>
-    ) : (
-      <div role="img" aria-label={marker.accessibilityLabel}>
-        {marker.view}
-      </div>
-    ),
+    <button
+      type="button"
+      aria-label={marker.accessibilityLabel}
+      style={BUTTON_STYLE}
+      onClick={handleKeyboardClick}
+    >
+      {marker.view}
+    </button>,
     element,
   );
 }

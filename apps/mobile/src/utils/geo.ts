@@ -1,7 +1,7 @@
-import type { Bounds, Coordinate } from "../adapters/types";
+import type { Bounds, Coordinate, Position } from "../adapters/types";
 
 const EARTH_RADIUS_METRES = 6_371_000;
-export const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
+const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
 
 export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -31,9 +31,11 @@ export function getBoundsAround(centre: Coordinate, radiusMetres: number): Bound
   };
 }
 
-export function getEnclosingBounds(points: readonly Coordinate[]): Bounds {
+export function getEnclosingBounds(points: readonly Position[]): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const { lat, lng } of points) {
+  for (const point of points) {
+    const lng = point[0];
+    const lat = point[1];
     if (lng < bounds.west) bounds.west = lng;
     if (lng > bounds.east) bounds.east = lng;
     if (lat < bounds.south) bounds.south = lat;

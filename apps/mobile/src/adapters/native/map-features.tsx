@@ -1,8 +1,8 @@
 import { memo, useEffect, useState } from "react";
 import { View } from "react-native";
-import { Marker, Polyline, type LatLng } from "react-native-maps";
+import { Marker, Polyline } from "react-native-maps";
 
-import type { Coordinate, MapLine, MapMarker } from "../types";
+import type { MapLine, MapMarker } from "../types";
 import { EMPTY_CHILD_LIST, updateChildList } from "./map-children";
 
 /** Android copies a tracked marker's view into a bitmap repeatedly, so tracking has to stop. */
@@ -36,14 +36,10 @@ export function MapFeatures({ lines, markers, onMarkerPress }: MapFeaturesProps)
   );
 }
 
-function convertToLatLng({ lat, lng }: Coordinate): LatLng {
-  return { latitude: lat, longitude: lng };
-}
-
 const NativeLine = memo(function NativeLine({ line }: { line: MapLine }) {
   return (
     <Polyline
-      coordinates={line.points.map(convertToLatLng)}
+      coordinates={line.points.map(([longitude, latitude]) => ({ latitude, longitude }))}
       strokeColor={line.color}
       strokeWidth={line.width}
     />
@@ -65,7 +61,7 @@ function NativeMarker({ marker, onPress }: NativeMarkerProps) {
 
   return (
     <Marker
-      coordinate={convertToLatLng(marker.coordinate)}
+      coordinate={{ latitude: marker.coordinate.lat, longitude: marker.coordinate.lng }}
       anchor={CENTRE_ANCHOR}
       tracksViewChanges={isTracking}
       onPress={() => onPress(marker)}
@@ -74,7 +70,7 @@ function NativeMarker({ marker, onPress }: NativeMarkerProps) {
       <View
         collapsable={false}
         accessible
-        role={marker.onPress ? "button" : "img"}
+        role="button"
         aria-label={marker.accessibilityLabel}
         onAccessibilityTap={marker.onPress}
         style={{ width: marker.size, height: marker.size }}

@@ -46,6 +46,7 @@ function convertToCoordinate({ latitude, longitude }: LatLng): Coordinate {
 /** Apple Maps on iOS and Google Maps on Android. */
 export function NativeMapView({ ref, isInteractive, colorScheme, ...props }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
+  const deferredBounds = useRef<Bounds>(null);
   const lastMarkerPressAtMs = useRef(-Infinity);
   const [cameraBounds, setCameraBounds] = useState(props.initialBounds);
   const [readyMapKey, setReadyMapKey] = useState<string | null>(null);
@@ -58,14 +59,17 @@ export function NativeMapView({ ref, isInteractive, colorScheme, ...props }: Map
     showBounds(bounds, isAnimated) {
       setCameraBounds(bounds);
       const durationMs = isAnimated ? CAMERA_ANIMATION_MS : 0;
+      // A map ignores camera commands until it is ready.
       if (isReady) mapRef.current?.animateToRegion(convertToRegion(bounds), durationMs);
+      else if (bounds !== cameraBounds) deferredBounds.current = bounds;
     },
   }));
 
   function handleReady(): void {
     setReadyMapKey(mapKey);
-    // A map ignores camera commands until it is ready.
-    mapRef.current?.animateToRegion(convertToRegion(cameraBounds), 0);
+    if (!deferredBounds.current) return;
+    mapRef.current?.animateToRegion(convertToRegion(deferredBounds.current), 0);
+    deferredBounds.current = null;
   }
 
   function handleRegionChange(region: Region): void {
@@ -77,7 +81,7 @@ export function NativeMapView({ ref, isInteractive, colorScheme, ...props }: Map
 
   function handleMarkerPress(marker: MapMarker): void {
     lastMarkerPressAtMs.current = performance.now();
-    marker.onPress?.();
+    marker.onPress();
   }
 
   function handlePress(position: LatLng): void {

@@ -10,10 +10,13 @@ export interface Bounds {
   north: number;
 }
 
+/** GeoJSON's form of a point. Lines share the synced traffic's own positions, to copy none. */
+export type Position = readonly [lng: number, lat: number];
+
 export interface MapLine {
   /** Changes with any other field, so an adapter redraws a line only when it has a new id. */
   id: string;
-  points: readonly Coordinate[];
+  points: readonly Position[];
   color: string;
   width: number;
   /** A line is drawn over every line of a lower layer. */
@@ -28,7 +31,7 @@ export interface MapMarker {
   view: ReactElement;
   size: number;
   accessibilityLabel: string;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export interface MapViewHandle {

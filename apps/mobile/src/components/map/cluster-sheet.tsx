@@ -37,17 +37,22 @@ export function ClusterSheet({ pins, onSelect, onClose }: ClusterSheetProps) {
           onPress={() => handlePress(pin)}
           style={styles.row}
         >
-          <IconTile {...getEventLook(pin)} />
+          <IconTile {...getEventLook(pin)} size={48} />
           <View style={styles.titles}>
             <AppText variant="heading" numberOfLines={2}>
               {pin.title}
             </AppText>
-            <AppText variant="subtitle" color="textSecondary" numberOfLines={1}>
-              {pin.locationLabel}
-            </AppText>
-          </View>
-          <View>
-            <PinStatusBadge pin={pin} />
+            <View style={styles.details}>
+              <PinStatusBadge pin={pin} />
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.location}
+              >
+                {pin.locationLabel}
+              </AppText>
+            </View>
           </View>
         </Touchable>
       ))}
@@ -57,5 +62,7 @@ export function ClusterSheet({ pins, onSelect, onClose }: ClusterSheetProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, gap: spacing.xs },
+  details: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  location: { flex: 1 },
 });

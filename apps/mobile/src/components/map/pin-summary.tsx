@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import type { Coordinate } from "../../adapters/types";
+import { useAnnouncement } from "../../hooks/use-announcement";
 import { useEventLook } from "../../hooks/use-event-look";
 import { useEvent } from "../../hooks/use-events";
 import { usePendingEvents } from "../../hooks/use-pending";
@@ -33,16 +34,22 @@ export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
   const pendingEvent = usePendingEvents().find(({ id }) => id === pin.id);
   const description = (storedEvent ?? pendingEvent)?.description;
   const distance = userPosition && formatDistance(getDistanceMetres(userPosition, pin));
+  useAnnouncement(`Summary of ${pin.title}`);
 
   return (
     <View style={styles.summary}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={canReadEvents ? 2 : undefined}>
+          <AppText
+            variant="title"
+            role="heading"
+            aria-live="polite"
+            numberOfLines={canReadEvents ? 2 : undefined}
+          >
             {pin.title}
           </AppText>
-          <AppText variant="subtitle" color="textSecondary" numberOfLines={2}>
+          <AppText variant="subtitle" color="textSecondary">
             {distance ? `${pin.locationLabel} · ${distance} away` : pin.locationLabel}
           </AppText>
         </View>

@@ -79,7 +79,11 @@ export function usePinMarkers({
     const overlap = convertPixelsToDegrees(SELECTED_PIN_FRAME_SIZE / 2, zoom, bounds.north);
 
     const markers = findClusters(index, viewport)
-      .filter((cluster) => !selectedPin || !isWithinTolerance(cluster, selectedPin, overlap))
+      .filter(
+        ({ lng, lat }) =>
+          !selectedPin ||
+          !isWithinTolerance([lng, lat], [selectedPin.lng, selectedPin.lat], overlap),
+      )
       .map((cluster) => {
         const pin = cluster.pins[0]!;
         return cluster.pins.length === 1

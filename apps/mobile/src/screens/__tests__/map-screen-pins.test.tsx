@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 import { buildCrisis, buildEvent, buildUser } from "../../../test/factories";
 import { openTab, pressControl } from "../../../test/navigation";
@@ -37,6 +38,8 @@ async function chooseFilter(chipName, optionName) {
   await pressControl(optionName, "radio");
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe("pins", () => {
   it("shows a pin for each open event", async () => {
     await renderMapWith(ACCIDENT, ROADWORKS);
@@ -55,7 +58,7 @@ describe("pins", () => {
 
   it("shows an unsent report as a pending pin where the map was long-pressed", async () => {
     const { device } = await renderApp();
-    device.network.setConnected(false);
+    act(() => device.network.setConnected(false));
     fireEvent(getMap(), "longPress", { lat: 41.89, lng: -87.65 });
     await advanceTime();
 
@@ -147,6 +150,21 @@ describe("summary", () => {
     fireEvent(getMap(), "press", { lat: 41.9, lng: -87.7 });
 
     expect(screen.queryByLabelText("Event summary")).not.toBeOnTheScreen();
+  });
+
+  it("leaves Android's back button to the detail screen while that is on top", async () => {
+    const backHandlers = [];
+    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, handler) => {
+      backHandlers.push(handler);
+      return { remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1) };
+    });
+    await renderMapWith(ACCIDENT);
+    await pressControl(ACCIDENT_PIN);
+    await pressControl("View details");
+
+    await act(async () => backHandlers.at(-1)());
+
+    expect(screen.getByLabelText("Event summary")).toBeOnTheScreen();
   });
 
   it("closes when the centre closes the event", async () => {

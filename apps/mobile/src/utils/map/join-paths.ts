@@ -1,7 +1,7 @@
-import type { Coordinate } from "../../adapters/types";
+import type { Position } from "../../adapters/types";
 
 /** At least two points. */
-export type Path = readonly Coordinate[];
+export type Path = readonly Position[];
 
 /** A distance, as the degrees that it spans along each axis at the network's latitude. */
 export interface Tolerance {
@@ -11,13 +11,13 @@ export interface Tolerance {
 
 interface PathEnd {
   pathIndex: number;
-  point: Coordinate;
+  point: Position;
   isStart: boolean;
 }
 
 /** A path's end that the line has reached, where other paths may branch off. */
 interface Junction {
-  point: Coordinate;
+  point: Position;
   /** The points that lead from this junction back to the previous one. */
   returnPath: Path;
 }
@@ -27,9 +27,9 @@ function getCellKey(column: number, row: number): number {
   return ((column & 0x7fff) << 15) | (row & 0x7fff);
 }
 
-export function isWithinTolerance(from: Coordinate, to: Coordinate, tolerance: Tolerance): boolean {
-  const x = (to.lng - from.lng) / tolerance.lng;
-  const y = (to.lat - from.lat) / tolerance.lat;
+export function isWithinTolerance(from: Position, to: Position, tolerance: Tolerance): boolean {
+  const x = (to[0] - from[0]) / tolerance.lng;
+  const y = (to[1] - from[1]) / tolerance.lat;
   return x * x + y * y <= 1;
 }
 
@@ -59,10 +59,10 @@ class UnusedPathIndex {
   }
 
   /** Takes a path with an end within the tolerance of `point`, and returns it from that end. */
-  takePathNear(point: Coordinate): Path | undefined {
+  takePathNear(point: Position): Path | undefined {
     // A cell is twice the tolerance wide, so the circle around `point` touches two by two cells.
-    const firstColumn = Math.floor(point.lng / this.cellSize.lng - 0.5);
-    const firstRow = Math.floor(point.lat / this.cellSize.lat - 0.5);
+    const firstColumn = Math.floor(point[0] / this.cellSize.lng - 0.5);
+    const firstRow = Math.floor(point[1] / this.cellSize.lat - 0.5);
     for (let column = firstColumn; column <= firstColumn + 1; column++) {
       for (let row = firstRow; row <= firstRow + 1; row++) {
         const ends = this.cells.get(getCellKey(column, row));
@@ -75,7 +75,7 @@ class UnusedPathIndex {
     return undefined;
   }
 
-  private findUnusedEnd(ends: PathEnd[], point: Coordinate): PathEnd | undefined {
+  private findUnusedEnd(ends: PathEnd[], point: Position): PathEnd | undefined {
     // Discarding used ends keeps a lookup cheap when a whole district falls into one cell.
     for (let index = ends.length - 1; index >= 0; index--) {
       const end = ends[index]!;
@@ -86,8 +86,8 @@ class UnusedPathIndex {
   }
 
   private addEnd(end: PathEnd): void {
-    const column = Math.floor(end.point.lng / this.cellSize.lng);
-    const cellKey = getCellKey(column, Math.floor(end.point.lat / this.cellSize.lat));
+    const column = Math.floor(end.point[0] / this.cellSize.lng);
+    const cellKey = getCellKey(column, Math.floor(end.point[1] / this.cellSize.lat));
     const ends = this.cells.get(cellKey);
     if (ends) ends.push(end);
     else this.cells.set(cellKey, [end]);
@@ -96,16 +96,17 @@ class UnusedPathIndex {
 
 /** Walks depth first through every unused path that is connected to `firstPath`. */
 function traceLine(firstPath: Path, unusedPaths: UnusedPathIndex): Path {
-  const line: Coordinate[] = [];
+  const line: Position[] = [];
   const junctions: Junction[] = [];
   let lastPathEndIndex = 0;
 
   function appendPoints(points: Path): void {
     const first = points[0]!;
     const last = line[line.length - 1];
-    const isFirstRepeated = first.lat === last?.lat && first.lng === last.lng;
-    for (let index = isFirstRepeated ? 1 : 0; index < points.length; index++)
+    const isFirstRepeated = first[0] === last?.[0] && first[1] === last[1];
+    for (let index = isFirstRepeated ? 1 : 0; index < points.length; index++) {
       line.push(points[index]!);
+    }
   }
 
   function followPath(path: Path): void {

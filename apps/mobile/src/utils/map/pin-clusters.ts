@@ -3,9 +3,9 @@ import Supercluster from "supercluster";
 import type { Bounds, Coordinate } from "../../adapters/types";
 import type { EventPin } from "../../api/types";
 import { expandBounds, getDistanceMetres, getEnclosingBounds } from "../geo";
-import { MAX_ZOOM, WORLD_WIDTH_PX, type Viewport } from "./viewport";
+import { getZoomBand, MAX_ZOOM, WORLD_WIDTH_PX, type Viewport } from "./viewport";
 
-const CLUSTER_RADIUS_PX = 36;
+const CLUSTER_RADIUS_PX = 42;
 const OVERSCAN_FRACTION = 0.5;
 /** Pins that all lie within this distance still overlap at street level. */
 const MIN_SEPARABLE_METRES = 60;
@@ -32,7 +32,8 @@ export function createPinIndex(pins: readonly MapPin[]): PinIndex {
 
 export function findClusters(index: PinIndex, { bounds, zoom }: Viewport): PinCluster[] {
   const { west, south, east, north } = expandBounds(bounds, OVERSCAN_FRACTION);
-  return index.getClusters([west, south, east, north], zoom).map(({ geometry, properties }) => ({
+  const features = index.getClusters([west, south, east, north], getZoomBand(zoom));
+  return features.map(({ geometry, properties }) => ({
     lng: geometry.coordinates[0]!,
     lat: geometry.coordinates[1]!,
     pins:
@@ -44,7 +45,7 @@ export function findClusters(index: PinIndex, { bounds, zoom }: Viewport): PinCl
 
 /** Returns the area to zoom in on, or null when zooming cannot separate the pins. */
 export function getExpansionBounds(pins: readonly MapPin[]): Bounds | null {
-  const bounds = getEnclosingBounds(pins);
+  const bounds = getEnclosingBounds(pins.map(({ lng, lat }) => [lng, lat]));
   const diagonalMetres = getDistanceMetres(
     { lat: bounds.south, lng: bounds.west },
     { lat: bounds.north, lng: bounds.east },

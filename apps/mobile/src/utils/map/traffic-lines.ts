@@ -1,11 +1,11 @@
-import type { Bounds, Coordinate, MapLine } from "../../adapters/types";
+import type { Bounds, MapLine } from "../../adapters/types";
 import type { TrafficGeometry, TrafficLevel } from "../../api/types";
 import { doBoundsOverlap, expandBounds, getEnclosingBounds } from "../geo";
 import { isWithinTolerance, joinPaths, type Path, type Tolerance } from "./join-paths";
 import { convertPixelsToDegrees } from "./viewport";
 
 /** Each line is a native view. */
-export const MAX_LINE_COUNT = 500;
+const MAX_LINE_COUNT = 500;
 const JOIN_TOLERANCE_PX = 2;
 const SIMPLIFY_TOLERANCE_PX = 1.5;
 /** Lines this far outside the viewport are mounted too, so that a short pan shows no bare roads. */
@@ -38,23 +38,19 @@ function getWidthScale(zoomBand: number): number {
   return Math.min(1.6, Math.max(0.5, 1 + (zoomBand - 13) * 0.18));
 }
 
-function getPositionLists(geometry: TrafficGeometry): number[][][] {
+function getPaths(geometry: TrafficGeometry): Path[] {
   return geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates;
 }
 
-function convertToCoordinate(position: number[]): Coordinate {
-  return { lat: position[1]!, lng: position[0]! };
-}
-
 /** Keeps both ends, and each point in between that is visibly apart from the last one kept. */
-function simplifyPath(positions: number[][], tolerance: Tolerance): Path {
-  const path = [convertToCoordinate(positions[0]!)];
-  for (let index = 1; index < positions.length; index++) {
-    const point = convertToCoordinate(positions[index]!);
-    const isEnd = index === positions.length - 1;
-    if (isEnd || !isWithinTolerance(path[path.length - 1]!, point, tolerance)) path.push(point);
-  }
-  return path;
+function simplifyPath(path: Path, tolerance: Tolerance): Path {
+  let lastKept = path[0]!;
+  return path.filter((point, index) => {
+    const isEnd = index === 0 || index === path.length - 1;
+    if (!isEnd && isWithinTolerance(lastKept, point, tolerance)) return false;
+    lastKept = point;
+    return true;
+  });
 }
 
 /** No two lines of one level start at the same point, and the sums tell a line from its successor. */
@@ -62,10 +58,10 @@ function getShapeId(points: Path): string {
   let latSum = 0;
   let lngSum = 0;
   for (const point of points) {
-    latSum += point.lat;
-    lngSum += point.lng;
+    latSum += point[1];
+    lngSum += point[0];
   }
-  return [points[0]!.lat, points[0]!.lng, points.length, latSum, lngSum].join(",");
+  return [points[0], points.length, latSum, lngSum].join(",");
 }
 
 /** Joins the segments of each level into lines for one zoom band, sorted by layer. */
@@ -75,15 +71,15 @@ export function buildTrafficLines(
   colors: Record<TrafficLevel, string>,
 ): TrafficLine[] {
   if (!segments[0]) return [];
-  const { lat } = convertToCoordinate(getPositionLists(segments[0].geometry)[0]![0]!);
+  const [, lat] = getPaths(segments[0].geometry)[0]![0]!;
   const joinTolerance = convertPixelsToDegrees(JOIN_TOLERANCE_PX, zoomBand, lat);
   const simplifyTolerance = convertPixelsToDegrees(SIMPLIFY_TOLERANCE_PX, zoomBand, lat);
 
   const pathsByLevel = new Map<TrafficLevel, Path[]>();
   for (const { level, geometry } of segments) {
     const paths = pathsByLevel.get(level) ?? [];
-    for (const positions of getPositionLists(geometry)) {
-      paths.push(simplifyPath(positions, simplifyTolerance));
+    for (const path of getPaths(geometry)) {
+      paths.push(simplifyPath(path, simplifyTolerance));
     }
     pathsByLevel.set(level, paths);
   }
@@ -105,9 +101,7 @@ export function selectSegmentsInBounds<Segment extends LevelledGeometry>(
   bounds: Bounds,
 ): Segment[] {
   return segments.filter(({ geometry }) =>
-    getPositionLists(geometry).some((positions) =>
-      doBoundsOverlap(getEnclosingBounds(positions.map(convertToCoordinate)), bounds),
-    ),
+    getPaths(geometry).some((path) => doBoundsOverlap(getEnclosingBounds(path), bounds)),
   );
 }
 

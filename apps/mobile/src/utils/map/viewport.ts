@@ -59,7 +59,7 @@ export function moveBoundsTo(
   };
 }
 
-/** Lines are prepared once for each band, so a small pinch reuses them. */
+/** Lines and clusters are prepared once for each band, so a small pinch reuses them. */
 export function getZoomBand(zoom: number): number {
   return Math.round(zoom);
 }

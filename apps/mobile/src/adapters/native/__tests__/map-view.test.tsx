@@ -36,8 +36,8 @@ const PRESS_EVENT = { nativeEvent: { coordinate: { latitude: 41, longitude: 2 } 
 const LINE = {
   id: "line",
   points: [
-    { lat: 41, lng: 2 },
-    { lat: 42, lng: 3 },
+    [2, 41],
+    [3, 42],
   ],
   color: "green",
   width: 3,
@@ -47,7 +47,15 @@ const LINE = {
 function buildMarker(overrides) {
   const view = <Text>Pin</Text>;
   const coordinate = { lat: 41, lng: 2 };
-  return { id: "pin", coordinate, view, size: 48, accessibilityLabel: "Accident", ...overrides };
+  return {
+    id: "pin",
+    coordinate,
+    view,
+    size: 48,
+    accessibilityLabel: "Accident",
+    onPress: jest.fn(),
+    ...overrides,
+  };
 }
 
 function getMap() {

@@ -1,24 +1,15 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { joinPaths } from "../join-paths";
 
 const TOLERANCE = { lat: 2, lng: 2 };
-
-/** Joins paths that are written as [x, y] pairs. */
-function joinPairs(paths) {
-  const lines = joinPaths(
-    paths.map((path) => path.map(([lng, lat]) => ({ lat, lng }))),
-    TOLERANCE,
-  );
-  return lines.map((line) => line.map(({ lat, lng }) => [lng, lat]));
-}
 
 function parsePath(text) {
   return text.split(" ").map((pair) => pair.split(",").map(Number));
 }
 
 function joinTexts(...paths) {
-  return joinPairs(paths.map(parsePath)).map((line) => line.join(" "));
+  return joinPaths(paths.map(parsePath), TOLERANCE).map((line) => line.join(" "));
 }
 
 function listSteps(paths) {
@@ -69,7 +60,7 @@ describe("joinPaths", () => {
       parsePath(`${index * 10},0 ${index * 10 + 10},0`),
     );
 
-    expect(joinPairs(paths).map((line) => line.length)).toEqual([20_001]);
+    expect(joinPaths(paths, TOLERANCE).map((line) => line.length)).toEqual([20_001]);
   });
 
   describe("on any network", () => {
@@ -83,7 +74,7 @@ describe("joinPaths", () => {
     it("draws every step of every path", () => {
       fc.assert(
         fc.property(network, (paths) => {
-          const drawnSteps = new Set(listSteps(joinPairs(paths)).map(String));
+          const drawnSteps = new Set(listSteps(joinPaths(paths, TOLERANCE)).map(String));
 
           const missingSteps = listSteps(paths).filter(
             (step) => getStepLength(step) > 0 && !drawnSteps.has(String(step)),
@@ -116,7 +107,7 @@ describe("joinPaths", () => {
         fc.property(network, (paths) => {
           const roadSteps = new Set(listSteps(paths).map(String));
 
-          const addedSteps = listSteps(joinPairs(paths)).filter(
+          const addedSteps = listSteps(joinPaths(paths, TOLERANCE)).filter(
             (step) => !roadSteps.has(String(step)),
           );
 
