@@ -24,7 +24,7 @@ export function CrisisCard({ crisis, onPress }: CrisisCardProps): ReactElement {
   return (
     <Card
       accent={tone}
-      accessibilityLabel={buildSpokenLabel([crisis.name, isOpen ? "open" : "closed", period])}
+      accessibilityLabel={buildSpokenLabel([crisis.name, period, isOpen ? "open" : "closed"])}
       onPress={onPress}
       style={styles.card}
     >

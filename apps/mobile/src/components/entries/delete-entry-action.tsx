@@ -55,8 +55,8 @@ export function DeleteEntryAction({
   const timeLeft = formatTimeLeft(remainingMs);
   return (
     <InlineAction
-      label={isRunning ? "Deleting…" : `Delete · ${timeLeft}`}
-      accessibilityLabel={`Delete ${noun}, ${timeLeft}`}
+      label={isRunning ? "Deleting…" : `Delete ${noun} · ${timeLeft}`}
+      accessibilityLabel={isRunning ? undefined : `Delete ${noun}, ${timeLeft}`}
       isDestructive
       isDisabled={isRunning}
       onPress={() => void requestDeletion()}

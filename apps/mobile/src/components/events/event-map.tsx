@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { TrafficEvent } from "../../api/types";
 import type { WithPending } from "../../hooks/use-pending";
@@ -22,12 +22,14 @@ export function EventMap({ event, onOpenMap }: EventMapProps): ReactElement {
   }
 
   return (
-    <Touchable aria-label="Show on the map" onPress={onOpenMap}>
+    <View>
       {map}
-      <View style={styles.expandMark}>
-        <Icon name="open-in-full" size={16} color="link" />
-      </View>
-    </Touchable>
+      <Touchable aria-label="Show on the map" onPress={onOpenMap} style={StyleSheet.absoluteFill}>
+        <View style={styles.expandMark}>
+          <Icon name="open-in-full" size={16} color="link" />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useConfig } from "../../hooks/use-config";
+import { useConnectionStatus } from "../../hooks/use-connection";
 import type { LogbookSelection } from "../../hooks/use-filtered-logbook";
 import { spacing } from "../../theme";
 import { SEARCH_DAY_COUNT } from "../../utils/date-filter";
@@ -16,9 +17,24 @@ interface LogbookFilterBarProps {
   onChange: (selection: LogbookSelection) => void;
 }
 
+/** Says what a filtered list leaves out, so that no match is not taken for no such entry. */
+function getScopeHint(
+  { category, dates, search }: LogbookSelection,
+  isOffline: boolean,
+): string | null {
+  const isSearching = search.trim() !== "";
+  if (isOffline && (isSearching || category !== null || dates !== null)) {
+    return "Offline, so only entries saved on this phone are listed.";
+  }
+  if (isSearching && dates === null) {
+    return `Searching the last ${SEARCH_DAY_COUNT} days, unless you choose dates.`;
+  }
+  return null;
+}
+
 export function LogbookFilterBar({ selection, onChange }: LogbookFilterBarProps): ReactElement {
   const { logCategories } = useConfig();
-  const isSearchLimited = selection.search.trim() !== "" && selection.dates === null;
+  const scopeHint = getScopeHint(selection, useConnectionStatus() === "offline");
 
   return (
     <View>
@@ -42,9 +58,9 @@ export function LogbookFilterBar({ selection, onChange }: LogbookFilterBarProps)
           onChange={(dates) => onChange({ ...selection, dates })}
         />
       </ChipRow>
-      {isSearchLimited && (
+      {scopeHint && (
         <AppText variant="caption" color="textSecondary" style={[styles.inset, styles.hint]}>
-          Searching the last {SEARCH_DAY_COUNT} days, unless you choose dates.
+          {scopeHint}
         </AppText>
       )}
     </View>

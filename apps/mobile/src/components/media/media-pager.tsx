@@ -48,6 +48,7 @@ export function MediaPager({
     <>
       <ScrollView
         ref={scrollViewRef}
+        tabIndex={0}
         horizontal
         pagingEnabled
         scrollEnabled={!isActiveItemZoomed}

@@ -10,6 +10,7 @@ import { AppText } from "../shared/app-text";
 import { Icon, type IconName } from "../shared/icon";
 
 const FADE_DURATION_MS = 150;
+const VIDEO_MARK_HEIGHT = 18;
 
 const PLACEHOLDER_ICONS: Record<MediaLoad["status"], IconName | null> = {
   loading: "image",
@@ -29,10 +30,13 @@ export function MediaThumbnail({ item, size = 64, style }: MediaThumbnailProps):
   const styles = useStyles();
   const { source, status, onLoad, onError } = useMediaLoad(item, "thumbnail");
   const isVideo = item.kind === "video";
-  const placeholderIcon = isVideo ? null : PLACEHOLDER_ICONS[status];
+  const placeholderIcon = PLACEHOLDER_ICONS[status];
 
   return (
-    <View aria-hidden style={[styles.tile, { width: size, height: size }, style]}>
+    <View
+      aria-hidden
+      style={[styles.tile, isVideo && styles.videoTile, { width: size, height: size }, style]}
+    >
       {placeholderIcon && <Icon name={placeholderIcon} size={24} color="onPrimary" />}
       {source && (
         <Image
@@ -72,6 +76,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: radius.sm,
     backgroundColor: theme.colors.mediaPlaceholder,
   },
+  videoTile: { paddingBottom: VIDEO_MARK_HEIGHT },
   videoMark: {
     position: "absolute",
     right: 0,
@@ -80,7 +85,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    height: 18,
+    height: VIDEO_MARK_HEIGHT,
     backgroundColor: theme.colors.scrim,
   },
   duration: { paddingRight: 2, fontSize: 11 },

@@ -197,7 +197,7 @@ describe("an open crisis", () => {
     await renderTab("Logbook", device);
 
     await pressControl("Crisis logbook, River flooding");
-    await pressControl(/^River flooding, open/);
+    await pressControl(/^River flooding, .*, open$/);
 
     expect(screen.getByRole(TAB_ROLE, { name: "Crisis" })).toBeSelected();
   });
@@ -228,7 +228,7 @@ describe("with no crisis open", () => {
     );
     await renderCrises();
 
-    await pressControl("River flooding, closed, 13:00 – 14:25 · 1 h 25 min");
+    await pressControl("River flooding, 13:00 – 14:25 · 1 h 25 min, closed");
 
     expect(screen.getByText("All clear.")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /^(New entry|Delete)/ })).toBeNull();

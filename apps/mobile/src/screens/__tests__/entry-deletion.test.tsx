@@ -53,7 +53,7 @@ describe("the delete window", () => {
 
     await advanceTime(30_000);
 
-    expect(screen.getByText("Delete · 30 s left")).toBeOnTheScreen();
+    expect(screen.getByText("Delete comment · 30 s left")).toBeOnTheScreen();
   });
 
   it("ends while the comment is on screen", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildComment, buildEvent, getTimeMinutesAgo } from "../../../test/factories";
 import { openTab, pressControl, TAB_ROLE } from "../../../test/navigation";
@@ -149,6 +149,22 @@ describe("the comment thread", () => {
     await renderEventDetail(device);
 
     expect(screen.getByLabelText("You, 15 min ago, On site.")).toBeOnTheScreen();
+  });
+
+  it("loads the start of a long thread on Show earlier comments", async () => {
+    const comments = Array.from({ length: 200 }, (_, index) =>
+      buildComment({ createdAt: getTimeMinutesAgo(index) }),
+    );
+    device.server.comments.put(
+      ...comments,
+      buildComment({ text: "First note", createdAt: getTimeMinutesAgo(300) }),
+    );
+    await renderEventDetail(device);
+
+    fireEvent.press(screen.getByText("Show earlier comments"));
+    await advanceTime(1_000);
+
+    expect(screen.getByText("First note")).toBeOnTheScreen();
   });
 
   it("shows a skeleton while loading", async () => {

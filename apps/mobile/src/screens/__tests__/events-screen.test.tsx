@@ -31,7 +31,7 @@ describe("the list", () => {
     await renderTab("Events", device);
 
     const name =
-      "Accident, Kennedy Expy, Incident, In progress, updated just now, 2 photos and 1 video, 4 comments";
+      "Accident, Now, Kennedy Expy, In progress, Incident, 2 photos and 1 video, 4 comments";
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   });
 
@@ -149,6 +149,10 @@ describe("offline", () => {
 
   it("keeps the cached rows", () => {
     expect(screen.getByRole("button", { name: /^Accident, / })).toBeOnTheScreen();
+  });
+
+  it("shows a row's clock time instead of its age", () => {
+    expect(screen.getByText("14:30")).toBeOnTheScreen();
   });
 
   it("tags an unsent report as pending", async () => {

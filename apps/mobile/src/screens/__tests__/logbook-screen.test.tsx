@@ -1,3 +1,4 @@
+import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
@@ -104,6 +105,22 @@ describe("the timeline", () => {
     expect(screen.getByText("Pending")).toBeOnTheScreen();
   });
 
+  it("loads older entries at the end of the list", async () => {
+    const entries = Array.from({ length: 250 }, (_, index) =>
+      buildLogEntry({ createdAt: getTimeMinutesAgo(index) }),
+    );
+    device.server.logEntries.put(
+      ...entries,
+      buildEntryAt("Oldest note", "2026-06-15T12:00:00-05:00"),
+    );
+    await renderTab("Logbook", device);
+
+    fireEvent(screen.UNSAFE_getByType(FlashList), "endReached");
+    await advanceTime(1_000);
+
+    expect(screen.UNSAFE_getByType(FlashList).props.data.at(-1).entry.text).toBe("Oldest note");
+  });
+
   it.each(["maintainer", "trafficManager"] as const)("has no New entry for %s", async (profile) => {
     await renderTab("Logbook", device, buildUser(profile));
 
@@ -187,6 +204,14 @@ describe("filters", () => {
     await searchFor("%");
 
     expect(listTexts(/ note$/)).toEqual(["100% pump note"]);
+  });
+
+  it("says that a search covers only saved entries while offline", async () => {
+    await setConnected(device, false);
+
+    await searchFor("pump");
+
+    expect(screen.getByText(/only entries saved on this phone/)).toBeOnTheScreen();
   });
 
   it("moves the first day when the last day is set before it", async () => {
