@@ -82,27 +82,27 @@ function Tab({ name, badge, isSelected, onPress }: TabProps) {
   const color = getTabColor(name, isSelected);
 
   return (
-    <Touchable
-      role={TAB_ROLE}
-      aria-label={badge?.count ? `${name}, ${badge.count} ${badge.meaning}` : name}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <View style={styles.icon}>
-        <Icon name={TAB_ICONS[name]} size={24} color={color} />
-        <CountBadge count={badge?.count ?? 0} variant="urgent" style={styles.badge} />
-      </View>
-      {/* Six labels share 320 pt, so like the system's tab bars they keep their size. */}
-      <AppText
-        color={color}
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.label, isSelected && styles.selectedLabel]}
+    <View style={styles.slot}>
+      <Touchable
+        role={TAB_ROLE}
+        aria-label={badge?.count ? `${name}, ${badge.count} ${badge.meaning}` : name}
+        aria-selected={isSelected}
+        onPress={onPress}
+        style={styles.tab}
       >
-        {name}
-      </AppText>
-    </Touchable>
+        <Icon name={TAB_ICONS[name]} size={24} color={color} />
+        {/* Six labels share 320 pt, so like the system's tab bars they keep their size. */}
+        <AppText
+          color={color}
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.label, isSelected && styles.selectedLabel]}
+        >
+          {name}
+        </AppText>
+      </Touchable>
+      <CountBadge count={badge?.count ?? 0} variant="urgent" style={styles.badge} />
+    </View>
   );
 }
 
@@ -113,9 +113,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, height: 54 },
-  icon: { alignSelf: "stretch", alignItems: "center", marginTop: 2 },
-  badge: { top: -5, left: "50%", marginLeft: 3 },
+  slot: { flex: 1 },
+  tab: { alignItems: "center", justifyContent: "center", gap: 2, height: 54, paddingTop: 2 },
+  badge: { top: 3, left: "50%", marginLeft: 3 },
   label: { fontSize: 11, lineHeight: 14, fontWeight: "500" },
   selectedLabel: { fontWeight: "700" },
 }));

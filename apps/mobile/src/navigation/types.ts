@@ -3,13 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { Coordinate } from "../adapters/types";
+import type { SubmissionTarget } from "../schemas/submission";
 import type { MediaItem } from "../types/media-item";
-
-export type ComposeTarget =
-  | { type: "event" }
-  | { type: "comment"; eventId: string }
-  | { type: "logEntry" }
-  | { type: "crisisEntry"; crisisId: string };
 
 export type TabParamList = {
   Map: { focusEventId?: string } | undefined;
@@ -27,7 +22,7 @@ export type RootStackParamList = {
   EquipmentHistory: { equipmentId: string; equipmentName: string };
   Crises: undefined;
   CrisisDetail: { crisisId: string };
-  Compose: { target: ComposeTarget; pin?: Coordinate; mapCentre?: Coordinate };
+  Compose: { target: SubmissionTarget; pin?: Coordinate; mapCentre?: Coordinate };
   MediaViewer: { items: MediaItem[]; initialIndex: number };
   Outbox: undefined;
   Profile: undefined;

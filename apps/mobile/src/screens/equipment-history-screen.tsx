@@ -28,7 +28,9 @@ export function EquipmentHistoryScreen({ route }: RootScreenProps<"EquipmentHist
         <View style={styles.identity}>
           <IconTile icon={kind?.icon ?? "sensors"} tone="blue" size={48} />
           <View style={styles.names}>
-            <AppText variant="title">{equipmentName}</AppText>
+            <AppText variant="heading" style={styles.name}>
+              {equipmentName}
+            </AppText>
             <AppText variant="subtitle" color="textSecondary" selectable>
               {kind ? `${kind.label} equipment · ${equipmentId}` : equipmentId}
             </AppText>
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   summary: { gap: spacing.md },
-  identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  names: { flex: 1 },
+  identity: { flexDirection: "row", gap: spacing.md },
+  names: { flex: 1, justifyContent: "center" },
+  name: { fontSize: 18, lineHeight: 23 },
 });

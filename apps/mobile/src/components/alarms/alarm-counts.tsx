@@ -41,7 +41,7 @@ export function AlarmCounts({ isKnown, selectedSeverity, onSelect }: AlarmCounts
           <Touchable
             key={severity}
             role="checkbox"
-            aria-label={`${label} active: ${count ?? "unknown"}`}
+            aria-label={`${count ?? "Unknown"} ${label.toLowerCase()} active`}
             aria-checked={isSelected}
             onPress={toggleSeverity}
             style={[
@@ -51,9 +51,13 @@ export function AlarmCounts({ isKnown, selectedSeverity, onSelect }: AlarmCounts
             ]}
           >
             <AppText variant="title" color={count ? tone : "gray"} style={styles.count}>
-              {count?.toLocaleString("en-GB") ?? "–"}
+              {count ?? "–"}
             </AppText>
-            <AppText variant="caption" color={isSelected ? tone : "textSecondary"}>
+            <AppText
+              variant="micro"
+              color={isSelected ? tone : "textSecondary"}
+              style={styles.label}
+            >
               {label} active
             </AppText>
           </Touchable>
@@ -67,14 +71,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingLeft: 10,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: colors.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
   count: { fontSize: 24, lineHeight: 29 },
+  label: { marginBottom: 2, fontWeight: "400" },
 }));

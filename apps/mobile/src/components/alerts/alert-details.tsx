@@ -15,6 +15,9 @@ import { ScreenScroll } from "../shared/screen-scroll";
 import { SplitRow } from "../shared/split-row";
 import { Acknowledgement } from "./acknowledgement";
 
+/** A longer message is set in smaller type, so that the facts below it stay in view. */
+const MAX_TITLE_LENGTH = 80;
+
 export function AlertDetails({ alert }: { alert: Alert }) {
   const nowMs = useServerNow();
   const severity = ALERT_SEVERITIES[alert.severity];
@@ -29,7 +32,7 @@ export function AlertDetails({ alert }: { alert: Alert }) {
           <Badge {...severity} />
           <Acknowledgement isAcknowledged={alert.acknowledged} />
         </SplitRow>
-        <AppText variant="title" selectable>
+        <AppText variant={alert.message.length > MAX_TITLE_LENGTH ? "heading" : "title"} selectable>
           {alert.message}
         </AppText>
       </Card>

@@ -28,9 +28,9 @@ export const AlertRow = memo(function AlertRow({ alert, nowMs, onPress }: AlertR
       accent={severity.tone}
       accessibilityLabel={buildSpokenLabel([
         severity.label,
+        since,
         alert.message,
         alert.source,
-        since,
         acknowledgement,
       ])}
       onPress={() => onPress(alert)}

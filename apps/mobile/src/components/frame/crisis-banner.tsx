@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     backgroundColor: fixedColors.crisis,
   },
   message: { flex: 1, fontWeight: "500" },

@@ -1,13 +1,13 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Alert } from "../../api/types";
 import { useNewCriticalAlerts } from "../../hooks/use-alerts";
 import { useAnnouncement } from "../../hooks/use-announcement";
-import { createThemedStyles, spacing } from "../../theme";
+import { darkTheme, fixedColors, spacing, ThemeContext } from "../../theme";
 import { playHaptic } from "../../utils/haptics";
 import { AppText } from "../shared/app-text";
 import { Card } from "../shared/card";
@@ -20,7 +20,6 @@ const VISIBLE_DURATION_MS = 10_000;
 
 /** Drops in over any screen when a critical alert starts. Alerts in quick succession share it. */
 export function CriticalAlertNotice() {
-  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [alerts, setAlerts] = useState<Alert[]>([]);
@@ -53,38 +52,48 @@ export function CriticalAlertNotice() {
     >
       {latestAlert && (
         <Animated.View entering={FadeInUp}>
-          <Card accent="red" isPadded={false} style={styles.card}>
-            <Touchable
-              aria-label={label}
-              onPress={() => openAlerts(latestAlert.id)}
-              style={styles.summary}
-            >
-              <IconTile icon="notifications-active" tone="red" />
-              <View style={styles.texts}>
-                <AppText variant="label" color="red">
-                  {title}
-                </AppText>
-                <AppText variant="bodyStrong" numberOfLines={2}>
-                  {latestAlert.message}
-                </AppText>
-              </View>
-            </Touchable>
-            <IconButton
-              icon="close"
-              label="Dismiss"
-              color="textSecondary"
-              onPress={() => setAlerts([])}
-            />
-          </Card>
+          {/* Dark in both appearances, so that it stands out from the cards under it. */}
+          <ThemeContext value={darkTheme}>
+            <Card isPadded={false} style={styles.card}>
+              <Touchable
+                aria-label={label}
+                onPress={() => openAlerts(latestAlert.id)}
+                style={styles.summary}
+              >
+                <IconTile icon="notifications-active" tone="red" />
+                <View style={styles.texts}>
+                  <AppText variant="label" color="red">
+                    {title}
+                  </AppText>
+                  <AppText variant="bodyStrong" numberOfLines={3}>
+                    {latestAlert.message}
+                  </AppText>
+                </View>
+              </Touchable>
+              <IconButton
+                icon="close"
+                label="Dismiss"
+                color="textSecondary"
+                onPress={() => setAlerts([])}
+              />
+            </Card>
+          </ThemeContext>
         </Animated.View>
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
+const styles = StyleSheet.create({
   host: { position: "absolute", left: spacing.sm, right: spacing.sm },
-  card: { flexDirection: "row", alignItems: "center", boxShadow: shadows.floating },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderWidth: 2,
+    borderColor: darkTheme.tones.red.accent,
+    backgroundColor: fixedColors.header,
+    boxShadow: darkTheme.shadows.floating,
+  },
   summary: {
     flex: 1,
     flexDirection: "row",
@@ -94,4 +103,4 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-}));
+});

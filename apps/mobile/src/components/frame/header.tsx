@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useUnsentCount } from "../../hooks/use-outbox";
 import { useSession } from "../../hooks/use-session";
-import { BAR_MAX_FONT_SCALE, fixedColors, TOUCH_TARGET } from "../../theme";
+import { BAR_MAX_FONT_SCALE, fixedColors, PRESSED_OPACITY, TOUCH_TARGET } from "../../theme";
 import { AppText } from "../shared/app-text";
 import { Avatar } from "../shared/avatar";
 import { CountBadge } from "../shared/count-badge";
 import { IconButton } from "../shared/icon-button";
-import { Touchable } from "../shared/touchable";
 
 export const HEADER_HEIGHT = 48;
 
@@ -22,11 +21,9 @@ export interface HeaderProps {
   title: string;
   /** "profile" is for top-level screens, and also adds the outbox button on the right. */
   leading?: "profile" | keyof typeof DISMISS_BUTTONS;
-  /** Replaces going back. */
-  onLeadingPress?: () => void;
 }
 
-export function Header({ title, leading = "profile", onLeadingPress }: HeaderProps) {
+export function Header({ title, leading = "profile" }: HeaderProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
@@ -39,7 +36,7 @@ export function Header({ title, leading = "profile", onLeadingPress }: HeaderPro
           <IconButton
             {...DISMISS_BUTTONS[leading]}
             color="onHeader"
-            onPress={onLeadingPress ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
           />
         )}
       </View>
@@ -62,13 +59,16 @@ function ProfileButton() {
   const navigation = useNavigation();
   const { user } = useSession();
   return (
-    <Touchable
-      aria-label="Profile"
-      onPress={() => navigation.navigate("Profile")}
-      style={styles.profileButton}
-    >
+    // The initials lie under the button, so that voice control knows it only as "Profile".
+    <View style={styles.profile}>
       <Avatar name={user?.displayName ?? ""} variant="header" />
-    </Touchable>
+      <Pressable
+        role="button"
+        aria-label="Profile"
+        onPress={() => navigation.navigate("Profile")}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.profilePressed]}
+      />
+    </View>
   );
 }
 
@@ -97,11 +97,12 @@ const styles = StyleSheet.create({
   },
   side: { width: TOUCH_TARGET, height: HEADER_HEIGHT, justifyContent: "center" },
   title: { flex: 1, fontSize: 17, lineHeight: 22, textAlign: "center" },
-  profileButton: {
+  profile: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
   },
+  profilePressed: { backgroundColor: fixedColors.header, opacity: 1 - PRESSED_OPACITY },
   outboxBadge: { top: 2, right: 0 },
 });

@@ -2,7 +2,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, type ReactNode } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, type ReactNode } from "react";
 import { BackHandler, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -68,14 +69,17 @@ export function InlineSheet({
   accessibilityLabel,
   children,
 }: SheetProps & { accessibilityLabel: string }) {
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  // Only while its screen is in front, or back would close the sheet under a pushed screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpen || Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isOpen, onClose]),
+  );
 
   if (!isOpen) return null;
   return (

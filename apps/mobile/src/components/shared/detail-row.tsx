@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     minHeight: 54,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
   value: { flexShrink: 1 },

@@ -7,7 +7,6 @@ import { Touchable } from "./touchable";
 const DEFAULT_COLORS = {
   plain: "text",
   floating: "link",
-  overlay: "onPrimary",
 } satisfies Record<string, ColorName>;
 
 interface IconButtonProps {
@@ -16,7 +15,6 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof DEFAULT_COLORS;
   color?: ColorName;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,17 +24,11 @@ export function IconButton({
   onPress,
   variant = "plain",
   color = DEFAULT_COLORS[variant],
-  isDisabled = false,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant], style]}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );
@@ -52,6 +44,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   plain: {},
   floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
-  overlay: { backgroundColor: colors.scrim },
-  disabled: { opacity: 0.45 },
 }));

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from "react-native";
+import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet, View } from "react-native";
 
 import type { ListResult } from "../../hooks/list-result";
 import { useBottomInset } from "../../hooks/use-bottom-inset";
@@ -86,7 +86,8 @@ export function RecordList<Item>({
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       }}
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 1 }}
-      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,

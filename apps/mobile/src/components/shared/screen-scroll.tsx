@@ -8,6 +8,7 @@ export function ScreenScroll({ contentContainerStyle, ...scrollProps }: ScrollVi
   const paddingBottom = spacing.lg + useBottomInset();
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...scrollProps}

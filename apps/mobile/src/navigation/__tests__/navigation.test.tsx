@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildAlarm, buildAlert, buildCrisis, buildUser } from "../../../test/factories";
 import { openTab, pressControl, TAB_ROLE } from "../../../test/navigation";
-import { queueTextReport } from "../../../test/queue-report";
+import { sendReportOffline } from "../../../test/offline-report";
 import { renderApp } from "../../../test/render-app";
 import { advanceTime, createTestDevice, type TestDevice } from "../../../test/test-device";
 
@@ -130,7 +130,7 @@ describe("badges", () => {
   it("count unsent items in the header", async () => {
     await renderApp({ device });
 
-    await queueTextReport(device);
+    await sendReportOffline(device);
 
     expect(screen.getByRole("button", { name: "Outbox, 1 unsent" })).toBeOnTheScreen();
   });

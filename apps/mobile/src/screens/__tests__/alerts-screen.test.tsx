@@ -30,9 +30,9 @@ describe("the list", () => {
 
     const rows = screen.getAllByRole("button", { name: /Since/ });
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-      "Critical, Wrong-way vehicle, Travel times, Since 14:10, Not acknowledged",
-      "Warning, Long queue, Travel times, Since 14:10, Not acknowledged",
-      "Info, Evening plan, Travel times, Since 14:10, Acknowledged",
+      "Critical, Since 14:10, Wrong-way vehicle, Travel times, Not acknowledged",
+      "Warning, Since 14:10, Long queue, Travel times, Not acknowledged",
+      "Info, Since 14:10, Evening plan, Travel times, Acknowledged",
     ]);
   });
 

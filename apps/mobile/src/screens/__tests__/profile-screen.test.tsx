@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildUser } from "../../../test/factories";
 import { pressControl } from "../../../test/navigation";
-import { queueTextReport } from "../../../test/queue-report";
+import { sendReportOffline } from "../../../test/offline-report";
 import { renderApp } from "../../../test/render-app";
 import { advanceTime } from "../../../test/test-device";
 
@@ -111,7 +111,7 @@ describe("sign-out", () => {
 
   it("warns with the unsent count", async () => {
     const { device } = await renderApp();
-    await queueTextReport(device);
+    await sendReportOffline(device);
     await pressControl("Profile");
 
     await pressControl("Sign out");

@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildConfig } from "../../../test/factories";
 import { pressControl, TAB_ROLE } from "../../../test/navigation";
-import { queueTextReport } from "../../../test/queue-report";
+import { sendReportOffline } from "../../../test/offline-report";
 import { renderApp } from "../../../test/render-app";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
 
@@ -72,7 +72,7 @@ describe("Sign-in", () => {
 
   it("counts the unsent items after expiry", async () => {
     const { device } = await renderApp();
-    await queueTextReport(device);
+    await sendReportOffline(device);
 
     device.server.revokeSessions();
     await act(async () => device.network.setConnected(true));
