@@ -75,11 +75,11 @@ export function addBasemap(
     ...streets.map(({ line }) => line),
     labels.layer,
   ]).addTo(map);
-  const credit = L.control
-    .attribution({ prefix: false, position: "bottomleft" })
-    .addAttribution(basemap.attribution)
-    .addTo(map);
-  Object.assign(credit.getContainer()!.style, {
+  const credit = document.createElement("div");
+  credit.className = "map-credit";
+  credit.dataset.mapText = basemap.attribution;
+  map.getContainer().append(credit);
+  Object.assign(credit.style, {
     color: palette.label,
     background: `${backgroundColor}CC`,
   });

@@ -55,7 +55,7 @@ function getLabelBox(map: L.Map, label: Label): L.Bounds {
 
 function createLabelMarker(label: Label, colors: LabelColors): L.Marker {
   const element = document.createElement("span");
-  element.textContent = label.name;
+  element.dataset.mapText = label.name;
   element.ariaHidden = "true";
   // A street's name sits beside the street, clear of its traffic line.
   const offsetPx = label.isPlace ? 0 : -LABEL_HEIGHT_PX;

@@ -35,7 +35,12 @@
 .leaflet-map-pane {
   z-index: 0;
 }
-.leaflet-control-attribution {
+
+/* As on a phone, the map's text is part of the picture, not of a button that contains the map. */
+[data-map-text]::after {
+  content: attr(data-map-text);
+}
+.map-credit {
   position: absolute;
   bottom: 0;
   left: 0;
