@@ -21,7 +21,7 @@ interface LoadOutcome {
 }
 
 export interface MediaLoad {
-  /** Null until a local file's URI is known, and after a failure, so that a retry remounts the view. */
+  /** Null while there is nothing to load, and after a failure, so that a retry remounts the view. */
   source: LoadableSource | null;
   status: "loading" | "ready" | "failed" | "offline";
   onLoad: () => void;
@@ -46,7 +46,8 @@ function useMediaItemSource(item: MediaItem, variant: MediaVariant): LoadableSou
   });
   const localSource = useMemo(() => (localUri ? { uri: localUri } : null), [localUri]);
 
-  return isLoading ? null : (localSource ?? serverSource);
+  const hasNoPoster = item.localFileName !== undefined && fileName === undefined;
+  return isLoading || hasNoPoster ? null : (localSource ?? serverSource);
 }
 
 /**

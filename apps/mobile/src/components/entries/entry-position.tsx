@@ -30,7 +30,7 @@ export function EntryPosition({ coordinate }: { coordinate: Coordinate }): React
         onClose={() => setIsMapOpen(false)}
       >
         <View style={styles.map}>
-          <MiniMap coordinate={coordinate} kind="incident" height={MAP_HEIGHT} />
+          <MiniMap coordinate={coordinate} height={MAP_HEIGHT} />
         </View>
         <AppText selectable color="textSecondary">
           {label}

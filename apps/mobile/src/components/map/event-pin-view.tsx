@@ -50,6 +50,17 @@ export function EventPinView({ kind, category, isSelected, isPending }: EventPin
   );
 }
 
+/** Marks a position that is not an event. */
+export function PlainPinView() {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.pin, styles.plainPin]}>
+      <Icon name="place" size={18} color="onPrimary" />
+    </View>
+  );
+}
+
 export function ClusterView({ count }: { count: number }) {
   const styles = useStyles();
 
@@ -81,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.pin,
   },
   selectedPin: { width: 46, height: 46, borderWidth: 2.5 },
+  plainPin: { backgroundColor: colors.primary },
   squarePin: { borderRadius: 10 },
   cluster: { width: 36, height: 36, backgroundColor: colors.pinCluster },
   count: { fontSize: 14, fontWeight: "700" },

@@ -4,19 +4,19 @@ import { StyleSheet, View } from "react-native";
 import type { Coordinate, MapViewHandle } from "../../adapters/types";
 import type { CategorisedEvent } from "../../hooks/use-event-look";
 import { getBoundsAround } from "../../utils/geo";
-import { EventPinView } from "./event-pin-view";
+import { EventPinView, PlainPinView } from "./event-pin-view";
 import { TrafficMap } from "./traffic-map";
 
 const VIEW_RADIUS_METRES = 180;
 /** Covers the width of a wide and low map. */
 const TRAFFIC_RADIUS_METRES = 2000;
 
-interface MiniMapProps extends CategorisedEvent {
+interface MiniMapProps extends Partial<CategorisedEvent> {
   coordinate: Coordinate;
   height?: number;
 }
 
-/** A still map of one event's surroundings. The text beside it describes it to screen readers. */
+/** A still map around one pin, which is plain without a `kind`. Screen readers skip it. */
 export function MiniMap({ coordinate: { lat, lng }, kind, category, height = 120 }: MiniMapProps) {
   const mapRef = useRef<MapViewHandle>(null);
   const bounds = useMemo(() => getBoundsAround({ lat, lng }, VIEW_RADIUS_METRES), [lat, lng]);
@@ -35,7 +35,7 @@ export function MiniMap({ coordinate: { lat, lng }, kind, category, height = 120
         accessibilityLabel="Map of the location"
       />
       <View style={styles.pin}>
-        <EventPinView kind={kind} category={category} />
+        {kind ? <EventPinView kind={kind} category={category} /> : <PlainPinView />}
       </View>
     </View>
   );

@@ -30,7 +30,7 @@ export function MediaThumbnail({ item, size = 64, style }: MediaThumbnailProps):
   const styles = useStyles();
   const { source, status, onLoad, onError } = useMediaLoad(item, "thumbnail");
   const isVideo = item.kind === "video";
-  const placeholderIcon = PLACEHOLDER_ICONS[status];
+  const placeholderIcon = isVideo && status === "loading" ? "videocam" : PLACEHOLDER_ICONS[status];
 
   return (
     <View
