@@ -14,19 +14,22 @@ from gantry.routes import ROUTERS, check_routes_protected
 from gantry.settings import Settings
 from gantry.traffic.road_names import RoadIndexCache
 
+DATABASE_TIMEOUT_SECONDS = 30
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    database = Database(settings.database_url)
+    database = Database(settings.database_url, timeout_seconds=DATABASE_TIMEOUT_SECONDS)
     app.state.database = database
     app.state.response_cache = ResponseCache(settings.response_cache_bytes)
     app.state.road_index_cache = RoadIndexCache(database)
-    app.state.live_hub = LiveHub(database)
+    app.state.live_hub = LiveHub(settings.database_url)
     app.state.login_service = LoginService(settings)
     try:
         yield
     finally:
+        await app.state.live_hub.stop_polling()
         await database.close_connections()
 
 

@@ -1,5 +1,6 @@
 import httpx2
 import pytest
+import structlog
 
 from gantry.app import create_app, lifespan
 from gantry.auth.identity import Identity
@@ -11,6 +12,11 @@ from tests.support.environment import CENTRE_API_KEY, TOKEN_SECRET, build_settin
 from tests.support.factories import create_id
 from tests.support.login_service import FakeLoginService
 from tests.support.servers import serve_on_loopback
+
+
+def pytest_configure():
+    # The default renderer takes seconds to format a traceback.
+    structlog.configure(processors=[structlog.processors.format_exc_info, structlog.processors.JSONRenderer()])
 
 
 @pytest.fixture(scope="session")

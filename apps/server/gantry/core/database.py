@@ -1,13 +1,14 @@
+import asyncio
 import ssl
-from contextlib import AbstractAsyncContextManager
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any
 
 from pymysql.constants import FIELD_TYPE
 from pymysql.converters import decoders
-from sqlalchemy import URL, event, make_url
+from sqlalchemy import URL, event, exc, make_url
 from sqlalchemy.engine import ExceptionContext
-from sqlalchemy.exc import InterfaceError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
 POOL_SIZE = 10
@@ -27,7 +28,7 @@ def translate_closed_transport(context: ExceptionContext) -> Exception | None:
     if not isinstance(error, RuntimeError):
         return None
     context.is_disconnect = True
-    return InterfaceError(context.statement, None, error, connection_invalidated=True)
+    return exc.InterfaceError(context.statement, None, error, connection_invalidated=True)
 
 
 def create_pooled_engine(database_url: str, **options: Any) -> AsyncEngine:
@@ -58,22 +59,41 @@ def create_pooled_engine(database_url: str, **options: Any) -> AsyncEngine:
 
 
 class Database:
-    """Two connection pools, so that writers waiting for a lock never hold up readers."""
+    """Two connection pools, so that writers waiting for a lock never hold up readers.
 
-    def __init__(self, database_url: str) -> None:
+    `timeout_seconds` bounds each loan of a connection. Without it, a database host that stops answering would keep the
+    pools' connections until TCP gives up, many minutes later.
+    """
+
+    def __init__(self, database_url: str, *, timeout_seconds: float | None = None) -> None:
+        self.timeout_seconds = timeout_seconds
         self.read_engine = create_pooled_engine(
             database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
         # Under REPEATABLE READ, a read after waiting for a lock would not see the rows that its holder committed.
         self.write_engine = create_pooled_engine(database_url, isolation_level="READ COMMITTED")
 
-    def open_reader(self) -> AbstractAsyncContextManager[AsyncConnection]:
-        """Lends a connection on which each query sees the latest committed rows."""
-        return self.read_engine.connect()
+    @asynccontextmanager
+    async def enforce_timeout(self) -> AsyncIterator[None]:
+        try:
+            async with asyncio.timeout(self.timeout_seconds) as timeout:
+                yield
+        except TimeoutError as error:
+            if not timeout.expired():
+                raise
+            raise exc.TimeoutError(f"The database did not answer within {self.timeout_seconds} s.") from error
 
-    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncConnection]:
+    @asynccontextmanager
+    async def open_reader(self) -> AsyncIterator[AsyncConnection]:
+        """Lends a connection on which each query sees the latest committed rows."""
+        async with self.enforce_timeout(), self.read_engine.connect() as connection:
+            yield connection
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncConnection]:
         """Lends a connection that commits when the block ends, or rolls back if the block raises."""
-        return self.write_engine.begin()
+        async with self.enforce_timeout(), self.write_engine.begin() as connection:
+            yield connection
 
     async def close_connections(self) -> None:
         await self.read_engine.dispose()

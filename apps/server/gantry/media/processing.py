@@ -112,6 +112,7 @@ def process_video(file: BinaryIO) -> ProcessedMedia:
                 raise ApiError(ErrorCode.VIDEO_TOO_LONG, detail)
             poster = decode_poster(container, stream)
     except (av.FFmpegError, ValueError, OSError) as error:
-        detail = f"file: expected a complete MP4 or QuickTime video ({error})."
+        reason = error.strerror if isinstance(error, av.FFmpegError) else error
+        detail = f"file: expected a complete MP4 or QuickTime video ({reason})."
         raise ApiError(ErrorCode.MEDIA_UNSUPPORTED, detail) from error
     return ProcessedMedia(file, encode_thumbnail(poster), *poster.size, round(duration_sec, 3))

@@ -43,6 +43,7 @@ async def load_media(database: Database, *, media_id: str) -> Row[Any]:
 
 def can_read_media(principal: Principal, media: Row[Any]) -> bool:
     if media.owner_type is None:
+        # The permission to upload, which an external user loses when the crisis closes.
         return bool(media.uploader_id == principal.user_id) and Permission.CRISIS_WRITE in principal.permissions
     if media.owner_type is MediaOwnerType.CRISIS_ENTRY and not principal.can_read_crisis(media.crisis_id):
         return False

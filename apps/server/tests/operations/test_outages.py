@@ -6,6 +6,7 @@ from unittest.mock import Mock
 import httpx2
 import pytest
 
+from gantry.core.sync import Clock, lock_clocks
 from tests.support.environment import build_environment
 from tests.support.factories import build_report, create_id, post_media
 from tests.support.login_service import SESSION_REQUEST
@@ -52,6 +53,19 @@ async def test_unreachable_database_gives_503_until_it_is_back(proxied_agent, pr
 
     assert [get_problem(response) for response in during] == [UNAVAILABLE, UNAVAILABLE]
     assert after[-1].json()["id"] == report["id"]
+
+
+async def test_database_that_does_not_answer_gives_503_and_frees_its_connection(agent, database):
+    report = build_report()
+    async with database.write_engine.begin() as connection:
+        await lock_clocks(connection, Clock.EVENTS)
+        database.timeout_seconds = 0.2
+
+        during = await agent.post("/events", json=report)
+    database.timeout_seconds = None
+
+    assert (get_problem(during), database.write_engine.pool.checkedout()) == (UNAVAILABLE, 0)
+    assert (await agent.post("/events", json=report)).status_code == 201
 
 
 async def test_full_disk_gives_503_and_leaves_no_partial_file(agent, full_disk, media_directory):
