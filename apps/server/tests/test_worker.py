@@ -5,9 +5,9 @@ from sqlalchemy import text
 
 from gantry.core.time import format_timestamp, get_current_time
 from gantry.worker import WorkerSettings, create_celery_app, purge_consumed_broker_messages
+from tests.support.background import WAIT_TIMEOUT_SECONDS, run_in_background, wait_until
 from tests.support.environment import build_environment, build_settings
 from tests.support.mail_server import build_mail_environment, run_mail_server
-from tests.support.processes import WAIT_TIMEOUT_SECONDS, run_process, wait_until
 from tests.support.records import build_alert, get_json, store_items
 
 MAIL_VALUES = {"smtp_host": "mail.test", "mail_from": "gantry@authority.test"}
@@ -22,7 +22,7 @@ def mail_server():
 @pytest.fixture
 def worker(app, database_url, media_directory, mail_server):
     environment = build_environment(database_url, media_directory, **build_mail_environment(mail_server))
-    with run_process(["worker"], environment) as process:
+    with run_in_background(["worker"], environment) as process:
         yield process
 
 

@@ -14,5 +14,4 @@ async def put_centre_alarms(batch: Batch[CentreAlarm], database: DatabaseDepende
     An `active` whose `raisedAt` is not after the stored `clearedAt` is ignored, and so is a `cleared` from before the
     stored alarm was raised again.
     """
-    async with database.begin_transaction() as connection:
-        return BatchResult(changed_count=await service.upsert_alarms(connection, batch.items))
+    return BatchResult(changed_count=await service.upsert_alarms(database, alarms=batch.items))

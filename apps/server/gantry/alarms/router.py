@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Query, Request, Response
@@ -25,26 +26,18 @@ async def list_alarms(
     database: DatabaseDependency,
 ) -> Response:
     """Active and cleared alarms, the most recently updated first."""
-
-    async def load_page() -> Page[Alarm]:
-        async with database.open_reader() as connection:
-            return await service.load_alarms(connection, parameters, reader.clock_value)
-
-    return await respond_cached(request, reader.clock_value, load_page)
+    load = partial(service.list_alarms, database, parameters=parameters, clock_value=reader.clock_value)
+    return await respond_cached(request, reader.clock_value, load)
 
 
 @router.get("/alarms/summary", response_model=AlarmSummary)
 async def get_alarm_summary(request: Request, reader: AlarmReader, database: DatabaseDependency) -> Response:
-    async def load_summary() -> AlarmSummary:
-        async with database.open_reader() as connection:
-            return await service.load_alarm_summary(connection)
-
-    return await respond_cached(request, reader.clock_value, load_summary)
+    load = partial(service.load_alarm_summary, database)
+    return await respond_cached(request, reader.clock_value, load)
 
 
 @router.get("/alarms/equipment-summary", dependencies=[Depends(RequirePermission(Permission.ALARMS_READ))])
 async def get_equipment_summary(
     parameters: Annotated[EquipmentParameters, Query()], database: DatabaseDependency
 ) -> EquipmentSummary:
-    async with database.open_reader() as connection:
-        return await service.load_equipment_summary(connection, parameters.equipment_id)
+    return await service.load_equipment_summary(database, equipment_id=parameters.equipment_id)

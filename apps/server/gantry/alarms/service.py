@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from gantry.alarms import schemas
 from gantry.alarms.models import Alarm, EquipmentName
 from gantry.alarms.schemas import AlarmState
+from gantry.core.database import Database
 from gantry.core.pagination import ListQuery, RowValues
 from gantry.core.schemas import Page
 from gantry.core.sync import Clock
@@ -13,7 +14,7 @@ from gantry.core.time import get_current_time
 from gantry.feed.service import record_centre_contact
 from gantry.feed.upsert import upsert_changed_rows
 
-ALARM_QUERY = ListQuery(select(Alarm))
+ALARM_LIST = ListQuery(select(Alarm))
 COUNT_ACTIVE_ALARMS = (
     select(Alarm.severity, func.count()).where(Alarm.state == AlarmState.ACTIVE).group_by(Alarm.severity)
 )
@@ -26,8 +27,8 @@ async def build_search_filter(connection: AsyncConnection, search: str) -> Colum
     return Alarm.equipment_id.in_(equipment_ids) if equipment_ids else false()
 
 
-async def load_alarms(
-    connection: AsyncConnection, parameters: schemas.AlarmListParameters, clock_value: datetime
+async def list_alarms(
+    database: Database, *, parameters: schemas.AlarmListParameters, clock_value: datetime
 ) -> Page[schemas.Alarm]:
     values_by_column = (
         (Alarm.state, parameters.state),
@@ -36,30 +37,33 @@ async def load_alarms(
         (Alarm.equipment_id, parameters.equipment_id),
     )
     filters = [column == value for column, value in values_by_column if value is not None]
-    if search := parameters.search.strip():
-        filters.append(await build_search_filter(connection, search))
-    page = await ALARM_QUERY.fetch_page(connection, parameters, clock_value, filters=filters)
+    async with database.open_reader() as connection:
+        if search := parameters.search.strip():
+            filters.append(await build_search_filter(connection, search))
+        page = await ALARM_LIST.fetch_page(connection, parameters, clock_value, filters=filters)
     return page.build_page(schemas.Alarm)
 
 
 async def load_changed_alarms(
     connection: AsyncConnection, updated_since: datetime, clock_value: datetime
 ) -> Page[schemas.Alarm]:
-    return (await ALARM_QUERY.fetch_changes(connection, updated_since, clock_value)).build_page(schemas.Alarm)
+    return (await ALARM_LIST.fetch_changes(connection, updated_since, clock_value)).build_page(schemas.Alarm)
 
 
-async def load_alarm_summary(connection: AsyncConnection) -> schemas.AlarmSummary:
-    counts = {severity.value: count for severity, count in await connection.execute(COUNT_ACTIVE_ALARMS)}
+async def load_alarm_summary(database: Database) -> schemas.AlarmSummary:
+    async with database.open_reader() as connection:
+        counts = {severity.value: count for severity, count in await connection.execute(COUNT_ACTIVE_ALARMS)}
     return schemas.AlarmSummary(active_counts=schemas.AlarmCounts(**counts))
 
 
-async def load_equipment_summary(connection: AsyncConnection, equipment_id: str) -> schemas.EquipmentSummary:
+async def load_equipment_summary(database: Database, *, equipment_id: str) -> schemas.EquipmentSummary:
     since = get_current_time() - timedelta(hours=24)
     # An alarm is stored after it is raised, so the condition on updated_at only narrows the index range.
     count_alarms = select(func.count()).where(
         Alarm.equipment_id == equipment_id, Alarm.updated_at >= since, Alarm.raised_at >= since
     )
-    return schemas.EquipmentSummary(raised_last_24_hours=(await connection.execute(count_alarms)).scalar_one())
+    async with database.open_reader() as connection:
+        return schemas.EquipmentSummary(raised_last_24_hours=(await connection.execute(count_alarms)).scalar_one())
 
 
 def is_alarm_outdated(row: RowValues, current_row: RowValues) -> bool:
@@ -83,13 +87,14 @@ async def store_equipment_names(connection: AsyncConnection, alarm_rows: list[Ro
         )
 
 
-async def upsert_alarms(connection: AsyncConnection, alarms: list[schemas.CentreAlarm]) -> int:
+async def upsert_alarms(database: Database, *, alarms: list[schemas.CentreAlarm]) -> int:
     """Returns the number of alarms that changed."""
     rows = [alarm.model_dump() for alarm in alarms]
-    changes = await upsert_changed_rows(
-        connection, model=Alarm, clock=Clock.ALARMS, rows=rows, is_outdated=is_alarm_outdated
-    )
-    if changes:
-        await store_equipment_names(connection, [change.new_row for change in changes])
-    await record_centre_contact(connection)
+    async with database.begin_transaction() as connection:
+        changes = await upsert_changed_rows(
+            connection, model=Alarm, clock=Clock.ALARMS, rows=rows, is_outdated=is_alarm_outdated
+        )
+        if changes:
+            await store_equipment_names(connection, [change.new_row for change in changes])
+        await record_centre_contact(connection)
     return len(changes)

@@ -10,5 +10,4 @@ router = create_centre_router()
 @router.put("/alerts")
 async def put_centre_alerts(batch: Batch[CentreAlert], database: DatabaseDependency) -> BatchResult:
     """Creates or replaces alerts. On-call managers and supervisors get mail about each new critical one."""
-    async with database.begin_transaction() as connection:
-        return BatchResult(changed_count=await service.upsert_alerts(connection, batch.items))
+    return BatchResult(changed_count=await service.upsert_alerts(database, alerts=batch.items))

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Path, Query, Request, Response
@@ -27,12 +28,8 @@ async def list_alerts(
     database: DatabaseDependency,
 ) -> Response:
     """Open alerts, the most recently updated first."""
-
-    async def load_page() -> Page[Alert]:
-        async with database.open_reader() as connection:
-            return await service.load_alerts(connection, parameters, reader.clock_value)
-
-    return await respond_cached(request, reader.clock_value, load_page)
+    load = partial(service.list_alerts, database, parameters=parameters, clock_value=reader.clock_value)
+    return await respond_cached(request, reader.clock_value, load)
 
 
 @router.get(
@@ -42,5 +39,4 @@ async def list_alerts(
 )
 async def get_alert(alert_id: AlertId, database: DatabaseDependency) -> Alert:
     """One alert, also after it has ended."""
-    async with database.open_reader() as connection:
-        return await service.require_alert(connection, alert_id)
+    return await service.load_alert(database, alert_id=alert_id)

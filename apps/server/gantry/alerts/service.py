@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from gantry.alerts import schemas
 from gantry.alerts.models import Alert
 from gantry.alerts.schemas import AlertSeverity
+from gantry.core.database import Database
 from gantry.core.errors import ApiError, ErrorCode
 from gantry.core.pagination import ListParameters, ListQuery, RowValues, fetch_rows
 from gantry.core.schemas import Page
@@ -17,24 +18,24 @@ from gantry.mail.models import NotificationKind
 from gantry.mail.queue import queue_notifications
 
 IS_OPEN = Alert.ended_at.is_(None)
-ALERT_QUERY = ListQuery(select(Alert))
+ALERT_LIST = ListQuery(select(Alert))
 
 
-async def load_alerts(
-    connection: AsyncConnection, parameters: ListParameters, clock_value: datetime
-) -> Page[schemas.Alert]:
-    page = await ALERT_QUERY.fetch_page(connection, parameters, clock_value, filters=[IS_OPEN])
+async def list_alerts(database: Database, *, parameters: ListParameters, clock_value: datetime) -> Page[schemas.Alert]:
+    async with database.open_reader() as connection:
+        page = await ALERT_LIST.fetch_page(connection, parameters, clock_value, filters=[IS_OPEN])
     return page.build_page(schemas.Alert)
 
 
 async def load_changed_alerts(
     connection: AsyncConnection, updated_since: datetime, clock_value: datetime
 ) -> Page[schemas.Alert]:
-    return (await ALERT_QUERY.fetch_changes(connection, updated_since, clock_value)).build_page(schemas.Alert)
+    return (await ALERT_LIST.fetch_changes(connection, updated_since, clock_value)).build_page(schemas.Alert)
 
 
-async def require_alert(connection: AsyncConnection, alert_id: str) -> schemas.Alert:
-    rows = await fetch_rows(connection, select(Alert).where(Alert.id == alert_id))
+async def load_alert(database: Database, *, alert_id: str) -> schemas.Alert:
+    async with database.open_reader() as connection:
+        rows = await fetch_rows(connection, select(Alert).where(Alert.id == alert_id))
     if not rows:
         raise ApiError(ErrorCode.NOT_FOUND, f"No alert has id {alert_id!r}.")
     return schemas.Alert.model_validate(rows[0])
@@ -52,17 +53,18 @@ def is_open_and_critical(row: RowValues | None) -> bool:
     return row is not None and row["severity"] is AlertSeverity.CRITICAL and row["ended_at"] is None
 
 
-async def upsert_alerts(connection: AsyncConnection, alerts: list[schemas.CentreAlert]) -> int:
+async def upsert_alerts(database: Database, *, alerts: list[schemas.CentreAlert]) -> int:
     """Returns the number of alerts that changed. Queues mail for each one that has become open and critical."""
     now = get_current_time()
     rows = [build_alert_row(alert, now) for alert in alerts]
-    changes = await upsert_changed_rows(connection, model=Alert, clock=Clock.ALERTS, rows=rows)
-    critical_ids = [
-        new_row["id"]
-        for old_row, new_row in changes
-        if is_open_and_critical(new_row) and not is_open_and_critical(old_row)
-    ]
-    if critical_ids:
-        await queue_notifications(connection, NotificationKind.CRITICAL_ALERT, critical_ids)
-    await record_centre_contact(connection)
+    async with database.begin_transaction() as connection:
+        changes = await upsert_changed_rows(connection, model=Alert, clock=Clock.ALERTS, rows=rows)
+        critical_ids = [
+            new_row["id"]
+            for old_row, new_row in changes
+            if is_open_and_critical(new_row) and not is_open_and_critical(old_row)
+        ]
+        if critical_ids:
+            await queue_notifications(connection, NotificationKind.CRITICAL_ALERT, critical_ids)
+        await record_centre_contact(connection)
     return len(changes)

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Path, Query, Request, Response
@@ -5,7 +6,7 @@ from fastapi import Depends, Path, Query, Request, Response
 from gantry.auth.dependencies import Principal, Reader, RequirePermission, RequireReader
 from gantry.auth.permissions import Permission
 from gantry.comments.schemas import Comment, CommentCreate
-from gantry.comments.service import COMMENTS, require_event
+from gantry.comments.service import COMMENTS
 from gantry.core.cache import respond_cached
 from gantry.core.dependencies import DatabaseDependency
 from gantry.core.errors import ErrorCode, describe_errors
@@ -29,12 +30,10 @@ async def list_comments(
     parameters: Annotated[ListParameters, Query()],
     database: DatabaseDependency,
 ) -> Response:
-    async def load_page() -> Page[Comment]:
-        async with database.open_reader() as connection:
-            await require_event(connection, event_id)
-            return await COMMENTS.load_page(connection, parameters, reader.clock_value, parent_id=event_id)
-
-    return await respond_cached(request, reader.clock_value, load_page)
+    load = partial(
+        COMMENTS.list_entries, database, parameters=parameters, clock_value=reader.clock_value, parent_id=event_id
+    )
+    return await respond_cached(request, reader.clock_value, load)
 
 
 @router.post(
@@ -44,9 +43,8 @@ async def create_comment(
     author: CommentAuthor, event_id: EventId, body: CommentCreate, response: Response, database: DatabaseDependency
 ) -> Comment:
     """Adds a comment and moves the event's `updatedAt`. A closed event accepts comments."""
-    async with database.begin_transaction() as connection:
-        comment, is_new = await COMMENTS.create_entry(connection, author, body, parent_id=event_id)
-    response.status_code = 201 if is_new else 200
+    comment, is_created = await COMMENTS.create_entry(database, author=author, entry=body, parent_id=event_id)
+    response.status_code = 201 if is_created else 200
     return comment
 
 
@@ -55,5 +53,4 @@ async def delete_comment(
     author: CommentAuthor, event_id: EventId, entry_id: EntryId, database: DatabaseDependency
 ) -> None:
     """Deletes the caller's own comment, until its `deletableUntil`."""
-    async with database.begin_transaction() as connection:
-        await COMMENTS.delete_entry(connection, author, entry_id, parent_id=event_id)
+    await COMMENTS.delete_entry(database, author=author, entry_id=entry_id, parent_id=event_id)

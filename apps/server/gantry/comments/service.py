@@ -18,14 +18,12 @@ UPDATE_COMMENT_COUNT = (
 )
 
 
-async def require_event(connection: AsyncConnection, event_id: str) -> None:
-    if await connection.scalar(SELECT_EVENT_ID, {"event_id": event_id}) is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"No event has id {event_id!r}.")
-
-
 class CommentStore(EntryStore[schemas.Comment]):
-    async def require_writable_parent(self, connection: AsyncConnection, parent_id: str) -> None:
-        await require_event(connection, parent_id)
+    parent_clocks = (Clock.EVENTS,)
+
+    async def require_parent(self, connection: AsyncConnection, parent_id: str, *, is_writing: bool) -> None:
+        if await connection.scalar(SELECT_EVENT_ID, {"event_id": parent_id}) is None:
+            raise ApiError(ErrorCode.NOT_FOUND, f"No event has id {parent_id!r}.")
 
     async def update_parents(self, connection: AsyncConnection, count_changes: Mapping[str, int]) -> None:
         timestamps = await advance_clock(connection, Clock.EVENTS, len(count_changes))
@@ -42,5 +40,4 @@ COMMENTS = CommentStore(
     owner_type=MediaOwnerType.COMMENT,
     clock=Clock.COMMENTS,
     parent_key="event_id",
-    parent_clocks=[Clock.EVENTS],
 )

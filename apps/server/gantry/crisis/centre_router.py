@@ -9,7 +9,7 @@ from gantry.core.pagination import ListParameters
 from gantry.core.schemas import Batch, BatchResult, Page
 from gantry.core.sync import Clock, read_clock
 from gantry.crisis.schemas import CentreCrisisEntry, Crisis, CrisisEntry
-from gantry.crisis.service import CRISIS_ENTRIES, load_crises
+from gantry.crisis.service import CRISIS_ENTRIES, list_crises
 
 router = create_centre_router()
 
@@ -19,17 +19,15 @@ async def list_centre_crises(
     parameters: Annotated[ListParameters, Query()], database: DatabaseDependency
 ) -> Page[Crisis]:
     async with database.open_reader() as connection:
-        return await load_crises(connection, parameters, await read_clock(connection, Clock.CRISES))
+        clock_value = await read_clock(connection, Clock.CRISES)
+    return await list_crises(database, parameters=parameters, clock_value=clock_value)
 
 
 @router.get("/crisis-entries")
 async def list_centre_crisis_entries(
     parameters: Annotated[ListParameters, Query()], database: DatabaseDependency
 ) -> Page[CrisisEntry]:
-    async with database.open_reader() as connection:
-        return await CRISIS_ENTRIES.load_page(
-            connection, parameters, await read_clock(connection, Clock.CRISIS_ENTRIES)
-        )
+    return await CRISIS_ENTRIES.list_all_entries(database, parameters=parameters)
 
 
 @router.put(
@@ -38,5 +36,4 @@ async def list_centre_crisis_entries(
 )
 async def put_centre_crisis_entries(batch: Batch[CentreCrisisEntry], database: DatabaseDependency) -> BatchResult:
     """Appends entries to the open crisis. An existing id is left as it is."""
-    async with database.begin_transaction() as connection:
-        return BatchResult(changed_count=await CRISIS_ENTRIES.append_centre_entries(connection, batch.items))
+    return BatchResult(changed_count=await CRISIS_ENTRIES.append_centre_entries(database, entries=batch.items))

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Path, Query, Request, Response
@@ -5,7 +6,6 @@ from fastapi.responses import HTMLResponse
 
 from gantry.auth.dependencies import Principal, Reader, RequirePermission, RequireReader
 from gantry.auth.permissions import Permission, Profile
-from gantry.config.categories import require_category
 from gantry.core.cache import respond_cached
 from gantry.core.dependencies import DatabaseDependency, SettingsDependency
 from gantry.core.errors import ApiError, ErrorCode, describe_errors
@@ -38,14 +38,10 @@ async def list_crises(
 ) -> Response:
     """The most recently opened first. An external user gets the open crisis or nothing, whatever the parameters."""
     is_external = reader.principal.profile is Profile.EXTERNAL
-
-    async def load_page() -> Page[Crisis]:
-        async with database.open_reader() as connection:
-            if is_external:
-                return await service.load_open_crisis(connection, reader.clock_value)
-            return await service.load_crises(connection, parameters, reader.clock_value)
-
-    return await respond_cached(request, (reader.clock_value, is_external), load_page)
+    load = partial(
+        service.list_crises, database, parameters=parameters, clock_value=reader.clock_value, is_open_only=is_external
+    )
+    return await respond_cached(request, (reader.clock_value, is_external), load)
 
 
 @router.post(
@@ -56,17 +52,15 @@ async def list_crises(
 async def open_crisis(
     supervisor: Supervisor, body: CrisisCreate, response: Response, database: DatabaseDependency
 ) -> Crisis:
-    async with database.begin_transaction() as connection:
-        crisis, is_new = await service.open_crisis(connection, supervisor, body)
-    response.status_code = 201 if is_new else 200
+    crisis, is_created = await service.open_crisis(database, supervisor=supervisor, crisis=body)
+    response.status_code = 201 if is_created else 200
     return crisis
 
 
 @router.post("/crisis/{id}/close", responses=describe_errors(ErrorCode.NOT_FOUND))
 async def close_crisis(supervisor: Supervisor, crisis_id: CrisisId, database: DatabaseDependency) -> Crisis:
     """Makes the crisis logbook read-only and ends external users' access. Closing again changes nothing."""
-    async with database.begin_transaction() as connection:
-        return await service.close_crisis(connection, supervisor, crisis_id)
+    return await service.close_crisis(database, supervisor=supervisor, crisis_id=crisis_id)
 
 
 @router.get(
@@ -96,16 +90,16 @@ async def list_crisis_entries(
         raise ApiError(
             ErrorCode.PERMISSION_DENIED, f"Profile external can read only the open crisis, not {crisis_id!r}."
         )
-
-    async def load_page() -> Page[CrisisEntry]:
-        filters = build_timeline_filters(models.CrisisEntry, parameters)
-        async with database.open_reader() as connection:
-            await service.require_crisis(connection, crisis_id)
-            return await CRISIS_ENTRIES.load_page(
-                connection, parameters, reader.clock_value, parent_id=crisis_id, filters=filters
-            )
-
-    return await respond_cached(request, reader.clock_value, load_page)
+    filters = build_timeline_filters(models.CrisisEntry, parameters)
+    load = partial(
+        CRISIS_ENTRIES.list_entries,
+        database,
+        parameters=parameters,
+        clock_value=reader.clock_value,
+        parent_id=crisis_id,
+        filters=filters,
+    )
+    return await respond_cached(request, reader.clock_value, load)
 
 
 @router.post(
@@ -124,10 +118,10 @@ async def create_crisis_entry(
     settings: SettingsDependency,
 ) -> CrisisEntry:
     """Adds an entry to the open crisis. A repeat answers 200, also after the crisis has closed."""
-    require_category(settings.categories.crisis_categories, body.category)
-    async with database.begin_transaction() as connection:
-        entry, is_new = await CRISIS_ENTRIES.create_entry(connection, author, body, parent_id=crisis_id)
-    response.status_code = 201 if is_new else 200
+    entry, is_created = await CRISIS_ENTRIES.create_entry(
+        database, author=author, entry=body, parent_id=crisis_id, categories=settings.categories.crisis_categories
+    )
+    response.status_code = 201 if is_created else 200
     return entry
 
 
@@ -141,5 +135,4 @@ async def delete_crisis_entry(
     database: DatabaseDependency,
 ) -> None:
     """Deletes the caller's own entry, until its `deletableUntil` and while the crisis is open."""
-    async with database.begin_transaction() as connection:
-        await CRISIS_ENTRIES.delete_entry(connection, author, entry_id, parent_id=crisis_id)
+    await CRISIS_ENTRIES.delete_entry(database, author=author, entry_id=entry_id, parent_id=crisis_id)

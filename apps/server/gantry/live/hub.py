@@ -20,8 +20,9 @@ logger = structlog.get_logger()
 class LiveHub:
     """The sockets of one server process, and the task that polls for them while there are any."""
 
-    def __init__(self, database: Database) -> None:
-        self.database = database
+    def __init__(self, database_url: str) -> None:
+        # A connection of its own, so that a poll never queues behind the requests of a busy server.
+        self.database = Database(database_url)
         self.subscribers: set[Subscriber] = set()
         self.poll_task: asyncio.Task[None] | None = None
 
@@ -36,6 +37,12 @@ class LiveHub:
             yield subscriber
         finally:
             self.subscribers.remove(subscriber)
+
+    async def stop_polling(self) -> None:
+        if self.poll_task is not None:
+            self.poll_task.cancel()
+            await asyncio.wait([self.poll_task])
+        await self.database.close_connections()
 
     async def poll_while_subscribed(self) -> None:
         poller = ChangePoller(self.subscribers)

@@ -65,7 +65,12 @@ async def forward_until_closed(websocket: WebSocket, subscriber: Subscriber) -> 
 
 async def forward_messages(websocket: WebSocket, subscriber: Subscriber) -> None:
     while True:
-        await websocket.send_text(await subscriber.take_message())
+        message = await subscriber.take_message()
+        try:
+            await websocket.send_text(message)
+        except RuntimeError as error:
+            # Uvicorn raises this once it has itself closed the socket, as after an unanswered ping.
+            raise WebSocketDisconnect from error
 
 
 async def wait_for_disconnect(websocket: WebSocket) -> None:

@@ -7,7 +7,6 @@ from gantry.core.dependencies import DatabaseDependency
 from gantry.core.errors import ErrorCode, describe_errors
 from gantry.core.pagination import ListParameters
 from gantry.core.schemas import Batch, BatchResult, Page
-from gantry.core.sync import Clock, read_clock
 from gantry.logbook.schemas import CentreLogEntry, LogEntry
 from gantry.logbook.service import LOG_ENTRIES
 
@@ -18,12 +17,10 @@ router = create_centre_router()
 async def list_centre_log_entries(
     parameters: Annotated[ListParameters, Query()], database: DatabaseDependency
 ) -> Page[LogEntry]:
-    async with database.open_reader() as connection:
-        return await LOG_ENTRIES.load_page(connection, parameters, await read_clock(connection, Clock.LOG_ENTRIES))
+    return await LOG_ENTRIES.list_all_entries(database, parameters=parameters)
 
 
 @router.put("/logbook", responses=describe_errors(ErrorCode.MEDIA_MISSING))
 async def put_centre_log_entries(batch: Batch[CentreLogEntry], database: DatabaseDependency) -> BatchResult:
     """Appends entries to the logbook. An existing id is left as it is."""
-    async with database.begin_transaction() as connection:
-        return BatchResult(changed_count=await LOG_ENTRIES.append_centre_entries(connection, batch.items))
+    return BatchResult(changed_count=await LOG_ENTRIES.append_centre_entries(database, entries=batch.items))

@@ -1,10 +1,10 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Query, Request, Response
 
 from gantry.auth.dependencies import Principal, Reader, RequirePermission, RequireReader
 from gantry.auth.permissions import Permission
-from gantry.config.categories import require_category
 from gantry.core.cache import respond_cached
 from gantry.core.dependencies import DatabaseDependency, SettingsDependency
 from gantry.core.routing import create_router
@@ -31,13 +31,11 @@ async def list_log_entries(
 ) -> Response:
     """A `search` without `from` covers the 90 days before `to`, or before now."""
     parameters = limit_search_period(parameters)
-
-    async def load_page() -> Page[LogEntry]:
-        filters = build_timeline_filters(models.LogEntry, parameters)
-        async with database.open_reader() as connection:
-            return await LOG_ENTRIES.load_page(connection, parameters, reader.clock_value, filters=filters)
-
-    return await respond_cached(request, (reader.clock_value, parameters.created_from), load_page)
+    filters = build_timeline_filters(models.LogEntry, parameters)
+    load = partial(
+        LOG_ENTRIES.list_entries, database, parameters=parameters, clock_value=reader.clock_value, filters=filters
+    )
+    return await respond_cached(request, (reader.clock_value, parameters.created_from), load)
 
 
 @router.post("/logbook", status_code=201, responses=describe_create_responses(LogEntry))
@@ -48,15 +46,14 @@ async def create_log_entry(
     database: DatabaseDependency,
     settings: SettingsDependency,
 ) -> LogEntry:
-    require_category(settings.categories.log_categories, body.category)
-    async with database.begin_transaction() as connection:
-        entry, is_new = await LOG_ENTRIES.create_entry(connection, author, body)
-    response.status_code = 201 if is_new else 200
+    entry, is_created = await LOG_ENTRIES.create_entry(
+        database, author=author, entry=body, categories=settings.categories.log_categories
+    )
+    response.status_code = 201 if is_created else 200
     return entry
 
 
 @router.delete("/logbook/{itemId}", status_code=204, responses=describe_delete_responses())
 async def delete_log_entry(author: LogbookAuthor, entry_id: EntryId, database: DatabaseDependency) -> None:
     """Deletes the caller's own entry, until its `deletableUntil`."""
-    async with database.begin_transaction() as connection:
-        await LOG_ENTRIES.delete_entry(connection, author, entry_id)
+    await LOG_ENTRIES.delete_entry(database, author=author, entry_id=entry_id)

@@ -9,18 +9,19 @@ from tests.support.sockets import open_live_socket, receive_message, receive_unt
 
 
 class DatabaseOutage:
-    """Stands between the hub and its database, and refuses connections while `is_active`."""
+    """Refuses the hub's connections while `is_active`."""
 
     def __init__(self, database):
-        self.database = database
+        self.open_real_reader = database.open_reader
         self.is_active = False
         self.refusals = asyncio.Queue()
+        database.open_reader = self.open_reader
 
     def open_reader(self):
         if self.is_active:
             self.refusals.put_nowait(None)
             raise ConnectionRefusedError
-        return self.database.open_reader()
+        return self.open_real_reader()
 
     async def start_outage(self):
         self.is_active = True
@@ -28,9 +29,8 @@ class DatabaseOutage:
 
 
 @pytest.fixture
-def outage(app, database):
-    app.state.live_hub.database = DatabaseOutage(database)
-    return app.state.live_hub.database
+def outage(app):
+    return DatabaseOutage(app.state.live_hub.database)
 
 
 async def test_change_during_a_database_outage_is_sent_after_it(server_url, agent, centre, outage):

@@ -8,8 +8,8 @@ from tests.support.sockets import open_live_socket, receive_message, wait_for_cl
 
 @pytest.fixture(scope="module")
 async def other_server_url(database_url, tmp_path_factory):
-    async with run_server_process(build_environment(database_url, tmp_path_factory.mktemp("media"))) as process:
-        yield process.url
+    async with run_server_process(build_environment(database_url, tmp_path_factory.mktemp("media"))) as (_, url):
+        yield url
 
 
 async def test_change_through_one_process_reaches_a_socket_on_another(other_server_url, agent, centre):

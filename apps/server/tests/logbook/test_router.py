@@ -28,6 +28,14 @@ async def test_unknown_category_returns_422(agent):
     assert get_problem(response) == (422, "validation_failed")
 
 
+async def test_repeat_returns_200_after_its_category_is_withdrawn(agent, settings):
+    body = build_log_entry(category="other")
+    await post_json(agent, "/logbook", body)
+    settings.categories.log_categories.pop()
+
+    assert (await agent.post("/logbook", json=body)).status_code == 200
+
+
 async def test_unknown_category_from_the_centre_is_kept(agent, centre):
     await store_entries(centre, {"category": "radioCheck"})
 
