@@ -9,6 +9,8 @@ import { ConsoleMonitor } from "../support/console-monitor";
 import { ComposeForm } from "./compose-form";
 import { MapScreen } from "./map-screen";
 
+const APP_FILE_URLS = `${settings.previewUrl}/**`;
+
 export type TabName = "Map" | "Events" | "Alerts" | "Alarms" | "Logbook" | "Crisis";
 
 /** One browser profile with the app in it: its own storage, login cookie and network. */
@@ -54,7 +56,7 @@ export class Phone {
   /** Cuts the network. The app's own files stay readable, as they are on a phone. */
   async goOffline(): Promise<void> {
     this.monitor.allowRequestFailure(/ERR_INTERNET_DISCONNECTED/);
-    await this.page.route(`${settings.previewUrl}/**`, (route) => {
+    await this.page.route(APP_FILE_URLS, (route) => {
       const { pathname } = new URL(route.request().url());
       return route.fulfill({
         path: path.join(EXPORT_DIRECTORY, pathname === "/" ? "index.html" : pathname),
@@ -66,13 +68,20 @@ export class Phone {
 
   async goOnline(): Promise<void> {
     await this.page.context().setOffline(false);
+    await this.page.unroute(APP_FILE_URLS);
   }
 
-  /** Resolves once the live socket is up, so that a later change can only arrive through it. */
-  async waitForLiveUpdates(): Promise<void> {
+  /** Resolves once every list has synced and the live socket is up, so later changes arrive through it. */
+  async waitForFirstSync(): Promise<void> {
     await this.openProfile();
     await expect(this.getText("Connected")).toBeVisible();
+    await expect(this.getButton(/^Last sync.*\d\d:\d\d/)).toBeVisible();
     await this.tapButton("Back");
+  }
+
+  /** Returns everything in the app's key-value storage, as one text. */
+  readStorage(): Promise<string> {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
   }
 
   /** Returns the names in the stand-in file store. */

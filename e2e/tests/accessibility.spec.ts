@@ -1,5 +1,6 @@
 import { seedCrisisEntries } from "../../dev/centre/logbooks";
 import { listSeriousViolations } from "../support/accessibility";
+import { buildAlert } from "../support/factories";
 import { expect, test } from "../support/fixtures";
 import { seedDemoCity, seedOpenCrisis } from "../support/seeding";
 
@@ -15,6 +16,7 @@ for (const colorScheme of ["light", "dark"] as const) {
         expect.soft(await listSeriousViolations(phone.page), screenName).toEqual([]);
       };
       await seedDemoCity(centre);
+      await centre.putItems("alerts", [buildAlert({ severity: "critical" })]);
       await seedCrisisEntries(centre, await seedOpenCrisis("Lower Wacker flooding"));
 
       await checkScreen("Sign-in", phone.getText("Lakeshore Mobility Authority"));
@@ -27,7 +29,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       await checkScreen("Event detail", phone.getText("Signs set to 30 from Randolph St."));
       await phone.tapButton("Back");
       await phone.tapButton("Report");
-      await checkScreen("New event", phone.getButton(/^Adjust position/));
+      await checkScreen("New event", phone.getButton(/Your position, within/));
       await phone.tapButton("Close");
 
       await phone.openTab("Alerts");
@@ -42,7 +44,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       await phone.openTab("Alarms");
       await checkScreen("Alarms", phone.getButton(/Active since/));
       await phone.openTab("Logbook");
-      await checkScreen("Logbook", phone.page.getByRole("group", { name: /, Operations, / }));
+      await checkScreen("Logbook", phone.page.getByRole("group", { name: /, at \d\d:\d\d, / }));
       await phone.openTab("Crisis");
       await checkScreen("Crisis", phone.page.getByRole("group", { name: /, Decision, / }));
 

@@ -29,7 +29,7 @@ test.describe("an active alarm that the centre clears", () => {
     await phone.signIn("on-call");
     await phone.openTab("Alarms");
     await expect(phone.getButton(ACTIVE_ROW)).toBeVisible();
-    await phone.waitForLiveUpdates();
+    await phone.waitForFirstSync();
 
     await centre.putItems("alarms", [clearedAlarm]);
 
@@ -61,7 +61,7 @@ test("a new critical alert shows a notice on another tab, which opens the alert"
   await centre.putItems("alerts", [buildAlert({ startedAt: formatMinutesAgo(20, Date.now()) })]);
   await phone.signIn("on-call");
   await expect(phone.getTab("Alerts")).toHaveAccessibleName("Alerts, 1 not acknowledged");
-  await phone.waitForLiveUpdates();
+  await phone.waitForFirstSync();
 
   await centre.putItems("alerts", [
     buildAlert({ severity: "critical", message: "Wrong-way vehicle", source: "Camera 12" }),

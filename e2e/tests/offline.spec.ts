@@ -33,9 +33,10 @@ test("a cold start offline shows the stored map and lists under the offline bann
   await centre.putItems("events", [buildEvent({ title: "Stalled bus" })]);
   await centre.putItems("alarms", [buildAlarm({ equipmentName: "Tunnel fan 2" })]);
   await phone.signIn("on-call");
-  await phone.waitForLiveUpdates();
+  await phone.waitForFirstSync();
   await expect.poll(() => phone.listStoredFiles()).toContain("cache-traffic.json");
-  await expect(phone.getText(/^Updating/)).toBeHidden();
+  await expect.poll(() => phone.readStorage()).toContain("Stalled bus");
+  await expect.poll(() => phone.readStorage()).toContain("Tunnel fan 2");
   await phone.goOffline();
 
   await phone.launchApp();

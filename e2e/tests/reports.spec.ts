@@ -22,9 +22,7 @@ test("check 2: a first report with 2 photos appears in Events, on the map and at
     ],
   });
 
-  await expect(
-    phone.getButton(/^Accident, Kennedy Expy, Incident, Reported, .*2 photos/),
-  ).toBeVisible();
+  await expect(phone.getButton(/^Accident, .*Kennedy Expy, Reported, .*2 photos/)).toBeVisible();
   await phone.openTab("Map");
   await expect(phone.map.getPin("Accident, Kennedy Expy, Reported")).toBeInViewport();
   expect(await centre.listItems("events")).toMatchObject([
