@@ -44,7 +44,11 @@ export default function createConfig(): ExpoConfig {
       package: bundleId,
       // A backup would copy cached records and unsent reports to the user's private cloud account.
       allowBackup: false,
-      blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+      // The system's camera app records a video's sound, under its own permission.
+      blockedPermissions: [
+        "android.permission.RECORD_AUDIO",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
       adaptiveIcon: {
         foregroundImage: "./assets/adaptive-icon.png",
         monochromeImage: "./assets/monochrome-icon.png",
@@ -74,6 +78,8 @@ export default function createConfig(): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
+      // The splash screen is dark in both appearances.
+      ["expo-status-bar", { style: "light" }],
       ["expo-secure-store", { faceIDPermission: false }],
       ["react-native-maps", { androidGoogleMapsApiKey }],
       "@react-native-community/datetimepicker",

@@ -27,3 +27,9 @@ it("takes the bundle id and the sign-in scheme from the build environment", () =
     android: { package: "fr.rennes.gantry" },
   });
 });
+
+it("does not ask for Android's microphone permission", () => {
+  setEnvironment({});
+
+  expect(createConfig().android.blockedPermissions).toContain("android.permission.RECORD_AUDIO");
+});

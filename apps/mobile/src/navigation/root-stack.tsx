@@ -19,6 +19,9 @@ import type { RootStackParamList } from "./types";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26, a swipe anywhere goes back, which competes with panning a map or a zoomed photo. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 /** Registers only the screens that the user may see, so a screen leaves as soon as access ends. */
 export function RootStack() {
   const isMotionReduced = useReducedMotion();
@@ -42,12 +45,15 @@ export function RootStack() {
       {canReadAlarms && <Stack.Screen name="EquipmentHistory" component={EquipmentHistoryScreen} />}
       {canReadLogbook && <Stack.Screen name="Crises" component={CrisesScreen} />}
       {canReadLogbook && <Stack.Screen name="CrisisDetail" component={CrisisDetailScreen} />}
-      {hasAccess && <Stack.Screen name="Compose" component={ComposeScreen} />}
+      {hasAccess && (
+        <Stack.Screen name="Compose" component={ComposeScreen} options={EDGE_SWIPE_ONLY} />
+      )}
+      {/* Not a modal, which iOS would present above the toasts and the critical alert notice. */}
       <Stack.Screen
         name="MediaViewer"
         component={MediaViewerScreen}
         navigationKey={String(hasAccess)}
-        options={{ presentation: "fullScreenModal", animation: "fade" }}
+        options={{ ...EDGE_SWIPE_ONLY, animation: "fade" }}
       />
       <Stack.Screen name="Outbox" component={OutboxScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />

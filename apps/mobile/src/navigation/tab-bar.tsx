@@ -87,6 +87,8 @@ function Tab({ name, badge, isSelected, onPress }: TabProps) {
         role={TAB_ROLE}
         aria-label={badge?.count ? `${name}, ${badge.count} ${badge.meaning}` : name}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={name}
         onPress={onPress}
         style={styles.tab}
       >

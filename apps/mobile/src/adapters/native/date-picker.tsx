@@ -38,7 +38,7 @@ export function NativeDatePicker({
       {...pickerProps}
       display="compact"
       themeVariant={colorScheme}
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
     />
   );
 }

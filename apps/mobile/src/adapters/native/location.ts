@@ -5,6 +5,15 @@ import { toPermissionState } from "./permission-state";
 
 const FIX_INTERVAL_MS = 2_000;
 
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: FIX_INTERVAL_MS,
+  distanceInterval: 0,
+  // Android's dialog pauses the app, and each return to the foreground starts a new watch, so
+  // declining the dialog would open it again without end.
+  mayShowUserSettingsDialog: false,
+};
+
 function toPositionFix({ coords, timestamp }: Location.LocationObject): PositionFix {
   return {
     lat: coords.latitude,
@@ -28,9 +37,11 @@ export const nativeLocation: LocationProvider = {
     return location && toPositionFix(location);
   },
   async watchPosition(onFix) {
-    const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: FIX_INTERVAL_MS, distanceInterval: 0 },
-      (location) => onFix(toPositionFix(location)),
+    if (!(await Location.hasServicesEnabledAsync())) {
+      throw new Error("The phone's location service is disabled.");
+    }
+    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
+      onFix(toPositionFix(location)),
     );
     return () => subscription.remove();
   },

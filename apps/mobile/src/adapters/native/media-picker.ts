@@ -40,6 +40,8 @@ export const nativeMediaPicker: MediaPicker = {
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: maxCount,
+      // Otherwise the whole pick fails when iOS has offloaded one of its videos to iCloud.
+      shouldDownloadFromNetwork: true,
     });
     return toPickedMedia(result);
   },

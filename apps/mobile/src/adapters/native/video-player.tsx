@@ -36,7 +36,7 @@ export function NativeVideoPlayer({
       player={player}
       nativeControls
       contentFit="contain"
-      aria-label={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel}
       style={style}
     />
   );

@@ -5,8 +5,13 @@ import { nativeLocation } from "../location";
 jest.mock("expo-location", () => ({
   Accuracy: { High: 4 },
   getLastKnownPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+
+beforeEach(() => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+});
 
 it.each([
   [8, 8],
@@ -34,4 +39,19 @@ it("stops the GPS when unsubscribed", async () => {
   unsubscribe();
 
   expect(remove).toHaveBeenCalledTimes(1);
+});
+
+it("rejects a watch while the location service is disabled", async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  await expect(nativeLocation.watchPosition(jest.fn())).rejects.toThrow("disabled");
+});
+
+it("does not open Android's location settings dialog", async () => {
+  await nativeLocation.watchPosition(jest.fn());
+
+  expect(Location.watchPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    expect.any(Function),
+  );
 });

@@ -23,6 +23,16 @@ it.each([
   ]);
 });
 
+it("lets iOS download a picked video from iCloud", async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await nativeMediaPicker.pickFromLibrary(5);
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ shouldDownloadFromNetwork: true }),
+  );
+});
+
 it("returns no media when the camera is cancelled", async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
