@@ -1,11 +1,17 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-/** Speaks each new `message` on iOS, which has no live regions. Android reads `aria-live` views. */
+/**
+ * Makes the screen reader speak each new `message`. `aria-live` cannot do this: iOS has no live
+ * regions, and on Android view flattening removes a region or moves its children out of it.
+ */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === "ios") {
+    if (!message) return;
+    if (Platform.OS === "ios") {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);
 }

@@ -16,7 +16,7 @@ export function NotAuthorisedScreen() {
 
   return (
     <WelcomeLayout>
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText variant="title" role="heading" style={styles.title}>
           {TITLE}
         </AppText>

@@ -6,6 +6,7 @@ export const radius = { sm: 8, md: 12, sheet: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.65;
 
+export const MAX_FONT_SCALE = 2;
 /** Bars that stay on screen scale less than content, so that large text leaves room to read. */
 export const BAR_MAX_FONT_SCALE = 1.35;
 

@@ -46,10 +46,7 @@ export function CriticalAlertNotice() {
   }
 
   return (
-    <View
-      aria-live="assertive"
-      style={[styles.host, { top: insets.top + HEADER_HEIGHT + spacing.sm }]}
-    >
+    <View style={[styles.host, { top: insets.top + HEADER_HEIGHT + spacing.sm }]}>
       {latestAlert && (
         <Animated.View entering={FadeInUp}>
           {/* Dark in both appearances, so that it stands out from the cards under it. */}

@@ -29,7 +29,7 @@ export function DateRangeFields({
     <View style={styles.fields}>
       <Divider />
       <View style={styles.field}>
-        <AppText aria-hidden>From</AppText>
+        <AppText>From</AppText>
         <DatePicker
           accessibilityLabel="From date"
           value={firstDay}
@@ -39,7 +39,7 @@ export function DateRangeFields({
         />
       </View>
       <View style={styles.field}>
-        <AppText aria-hidden>To</AppText>
+        <AppText>To</AppText>
         <DatePicker
           accessibilityLabel="To date"
           value={lastDay}

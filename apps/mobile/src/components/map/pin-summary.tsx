@@ -41,12 +41,7 @@ export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={styles.titles}>
-          <AppText
-            variant="title"
-            role="heading"
-            aria-live="polite"
-            numberOfLines={canReadEvents ? 2 : undefined}
-          >
+          <AppText variant="title" role="heading" numberOfLines={canReadEvents ? 2 : undefined}>
             {pin.title}
           </AppText>
           <AppText variant="subtitle" color="textSecondary">

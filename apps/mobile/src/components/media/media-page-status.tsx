@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { MediaLoad } from "../../hooks/use-media-load";
-import { spacing, useTheme } from "../../theme";
+import { spacing } from "../../theme";
 import type { MediaItem } from "../../types/media-item";
 import { AppText } from "../shared/app-text";
 import { Button } from "../shared/button";
 import { Icon } from "../shared/icon";
+import { Spinner } from "../shared/spinner";
 
 interface MediaPageStatusProps {
   kind: MediaItem["kind"];
@@ -16,23 +17,17 @@ interface MediaPageStatusProps {
 
 /** Covers a page of the viewer until its photo or video has loaded. */
 export function MediaPageStatus({ kind, status, onRetry }: MediaPageStatusProps): ReactElement {
-  const theme = useTheme();
-
   if (status === "loading") {
     return (
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <ActivityIndicator
-          size="large"
-          color={theme.colors.onHeader}
-          aria-label={`Loading ${kind}`}
-        />
+        <Spinner label={`Loading ${kind}`} size="large" color="onHeader" />
       </View>
     );
   }
 
   const isOffline = status === "offline";
   return (
-    <View aria-live="polite" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Icon name={isOffline ? "cloud-off" : "broken-image"} size={48} color="onHeaderSecondary" />
       <AppText variant="heading" color="onHeader" style={styles.text}>
         {isOffline ? "You are offline" : `This ${kind} could not be loaded`}

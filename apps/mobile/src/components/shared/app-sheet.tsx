@@ -84,7 +84,7 @@ export function InlineSheet({
   if (!isOpen) return null;
   return (
     <SheetPanel onClose={onClose} bottomInset={0}>
-      <View role="region" aria-label={accessibilityLabel} onAccessibilityEscape={onClose}>
+      <View role="region" aria-label={accessibilityLabel}>
         {children}
       </View>
     </SheetPanel>
@@ -114,7 +114,10 @@ function SheetPanel({
           paddingBottom: spacing.lg + bottomInset,
         }}
       >
-        {children}
+        {/* VoiceOver's escape gesture reaches this view only if it is not flattened. */}
+        <View collapsable={false} onAccessibilityEscape={onClose}>
+          {children}
+        </View>
       </BottomSheetScrollView>
     </BottomSheet>
   );

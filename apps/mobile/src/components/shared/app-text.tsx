@@ -1,8 +1,6 @@
 import { Text, type TextProps } from "react-native";
 
-import { typography, useColor, type ColorName } from "../../theme";
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, typography, useColor, type ColorName } from "../../theme";
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;

@@ -29,10 +29,7 @@ export function Notice({
   useAnnouncement(message);
 
   return (
-    <View
-      aria-live="polite"
-      style={[styles.notice, !isFlush && styles.rounded, { backgroundColor }, style]}
-    >
+    <View style={[styles.notice, !isFlush && styles.rounded, { backgroundColor }, style]}>
       <Icon name={icon} size={18} color={tone} />
       <AppText variant="label" color={tone} style={styles.message}>
         {message}

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ActivityIndicator, Keyboard, RefreshControl, StyleSheet, View } from "react-native";
+import { Keyboard, RefreshControl, StyleSheet, View } from "react-native";
 
 import type { ListResult } from "../../hooks/list-result";
 import { useBottomInset } from "../../hooks/use-bottom-inset";
@@ -10,6 +10,7 @@ import { EmptyState, type EmptyStateProps } from "./empty-state";
 import { FLOATING_BUTTON_CLEARANCE } from "./floating-button";
 import { ListSkeleton } from "./list-skeleton";
 import { LoadFailure } from "./load-failure";
+import { Spinner } from "./spinner";
 
 interface PlaceholderProps<Item> {
   list: ListResult<Item>;
@@ -68,9 +69,7 @@ export function RecordList<Item>({
       ListHeaderComponent={header ?? <View style={styles.topSpace} />}
       ListEmptyComponent={<Placeholder {...placeholderProps} />}
       ListFooterComponent={
-        list.isLoadingMore ? (
-          <ActivityIndicator aria-label="Loading more" color={colors.link} style={styles.spinner} />
-        ) : null
+        list.isLoadingMore ? <Spinner label="Loading more" style={styles.spinner} /> : null
       }
       refreshControl={
         <RefreshControl

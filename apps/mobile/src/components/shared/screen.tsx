@@ -24,10 +24,10 @@ export function Screen({ crisisBanner, children, ...headerProps }: ScreenProps) 
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header {...headerProps} />
       {crisisBanner}
-      <View aria-live="polite">
-        {crisisBanner === undefined && <CrisisBanner isLink={!isForm} />}
-        <ConnectionBanner />
-      </View>
+
+      {crisisBanner === undefined && <CrisisBanner isLink={!isForm} />}
+      <ConnectionBanner />
+
       <View style={styles.body}>{children}</View>
     </View>
   );

@@ -3,6 +3,7 @@ import { TextInput, View } from "react-native";
 
 import {
   createThemedStyles,
+  MAX_FONT_SCALE,
   radius,
   spacing,
   TOUCH_TARGET,
@@ -35,6 +36,7 @@ export function SearchBar({ value, onChangeText, placeholder }: SearchBarProps) 
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

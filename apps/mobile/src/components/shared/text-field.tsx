@@ -2,7 +2,14 @@ import { useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { useAnnouncement } from "../../hooks/use-announcement";
-import { createThemedStyles, radius, spacing, typography, useTheme } from "../../theme";
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+  typography,
+  useTheme,
+} from "../../theme";
 import { AppText } from "./app-text";
 import { CARD_PADDING } from "./card";
 
@@ -42,6 +49,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -61,7 +69,7 @@ export function TextField({
       />
       {Boolean(error || hint) && (
         <View style={styles.footer}>
-          <AppText variant="label" color="red" aria-live="polite" style={styles.error}>
+          <AppText variant="label" color="red" style={styles.error}>
             {error}
           </AppText>
           <AppText variant="caption" color="textSecondary">

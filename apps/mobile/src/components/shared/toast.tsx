@@ -49,7 +49,7 @@ export function ToastHost() {
   useEffect(() => hideToast, []);
 
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       {toast && (
         <Animated.View
           key={toast.message}

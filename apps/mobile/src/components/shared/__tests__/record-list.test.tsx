@@ -67,7 +67,7 @@ it("does not load past the end of the history", async () => {
 it("shows a spinner under the rows while loading more", async () => {
   await renderList({ hasMore: true, isLoadingMore: true });
 
-  expect(screen.getByLabelText("Loading more")).toBeOnTheScreen();
+  expect(screen.getByRole("progressbar", { name: "Loading more" })).toBeOnTheScreen();
 });
 
 it("leaves room for a floating button under the last row", async () => {
