@@ -13,15 +13,13 @@ export function useUnsentCount(userId?: string | null): number {
   return useStore(outbox.store, (state) => selectUserItems(state, userId ?? user?.id).length);
 }
 
-/** Returns the signed-in user's unsent items, oldest first: all of them, or those of one `type`. */
-export function useOutboxItems(type?: OutboxItem["payload"]["type"]): OutboxItem[] {
+/** Returns the signed-in user's unsent items, oldest first. */
+export function useOutboxItems(): OutboxItem[] {
   const { outbox } = useServices();
   const { user } = useSession();
   return useStore(
     outbox.store,
-    useShallow((state) =>
-      selectUserItems(state, user?.id).filter((item) => !type || item.payload.type === type),
-    ),
+    useShallow((state) => selectUserItems(state, user?.id)),
   );
 }
 

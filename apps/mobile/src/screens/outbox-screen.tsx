@@ -1,5 +1,6 @@
+import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { DraftCard } from "../components/outbox/draft-card";
 import { OutboxItemCard } from "../components/outbox/outbox-item-card";
@@ -41,35 +42,31 @@ export function OutboxScreen(): ReactElement {
           message="With no signal, your reports, comments and entries wait here and go out by themselves."
         />
       ) : (
-        <FlatList
+        <FlashList
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <OutboxItemCard item={item} isWaitingForReport={!!findUnsentParent(item, items)} />
+            <View style={styles.row}>
+              <OutboxItemCard item={item} isWaitingForReport={!!findUnsentParent(item, items)} />
+            </View>
           )}
-          ListHeaderComponent={
-            unreadableCount > 0 ? (
-              <Notice
-                tone="amber"
-                message={`This version of ${APP_NAME} cannot read ${formatCount(unreadableCount, "unsent item")}. Nothing has been deleted: update the app, and tell the control room in the meantime.`}
-              />
-            ) : null
-          }
+          // An item that fails moves to the top, where it must come into view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={<UnreadableNotice itemCount={unreadableCount} />}
           ListFooterComponent={
             savedDrafts.length > 0 ? (
-              <>
+              <View style={styles.drafts}>
                 <SectionTitle title="Drafts" />
                 {savedDrafts.map((draft) => (
                   <DraftCard key={draft.id} draft={draft} onDelete={deleteDraft} />
                 ))}
-              </>
+              </View>
             ) : null
           }
-          ListFooterComponentStyle={styles.drafts}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.lg + (hasRetryAll ? 0 : bottomInset) },
-          ]}
+          contentContainerStyle={{
+            paddingTop: spacing.md,
+            paddingBottom: spacing.sm + (hasRetryAll ? 0 : bottomInset),
+          }}
         />
       )}
       {hasRetryAll && (
@@ -81,7 +78,21 @@ export function OutboxScreen(): ReactElement {
   );
 }
 
+function UnreadableNotice({ itemCount }: { itemCount: number }): ReactElement | null {
+  if (itemCount === 0) return null;
+  const message =
+    `This version of ${APP_NAME} cannot read ${formatCount(itemCount, "unsent item")}. ` +
+    "Nothing has been deleted: update the app, and tell the control room in the meantime.";
+  return (
+    <View style={styles.row}>
+      <Notice tone="amber" message={message} />
+    </View>
+  );
+}
+
+const ROW_GAP = spacing.sm + 2;
+
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  drafts: { gap: spacing.sm + 2 },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: ROW_GAP },
+  drafts: { gap: ROW_GAP, paddingHorizontal: spacing.lg, paddingBottom: ROW_GAP },
 });

@@ -5,6 +5,9 @@ import { getDistanceMetres } from "../utils/geo";
 /** A report takes its position from GPS only when the accuracy is below this. */
 export const ACCURACY_LIMIT_METRES = 50;
 
+/** GPS cannot tell apart two points that are closer than this. */
+export const SAME_SPOT_METRES = 10;
+
 /** At motorway speed, an older fix is hundreds of metres from the phone. */
 const MAX_FIX_AGE_MS = 15_000;
 

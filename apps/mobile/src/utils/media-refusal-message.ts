@@ -1,5 +1,6 @@
 import type { Config, MediaKind } from "../api/types";
 import { MediaRefusedError } from "../services/media-preparation";
+import { formatVideoDuration } from "./format-time";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -17,8 +18,8 @@ export function getMediaRefusalMessage(
   switch (refusal?.reason) {
     case "tooLong":
       return (
-        `This video lasts ${Math.round(refusal.durationSec)} s. ` +
-        `Videos can be at most ${limits.maxVideoSeconds} s, so trim it or record a shorter one.`
+        `Videos can be at most ${limits.maxVideoSeconds} s. ` +
+        `This one lasts ${formatVideoDuration(refusal.durationSec)}, so trim it or record a shorter one.`
       );
     case "tooLarge":
       return (

@@ -130,12 +130,7 @@ export function ComposeForm({
           {target.type === "event" && (
             <>
               <EventCategoryField kind={kind} onKindChange={setKind} />
-              <PositionField
-                submissionId={draft.id}
-                kind={kind}
-                gps={gps}
-                onOpenPinPicker={openPinPicker}
-              />
+              <PositionField draft={draft} kind={kind} gps={gps} onOpenPinPicker={openPinPicker} />
             </>
           )}
           {target.type === "comment" && <CommentedEvent eventId={target.eventId} />}

@@ -5,7 +5,8 @@ import type { Coordinate } from "../../adapters/types";
 import { useEvents } from "../../hooks/use-events";
 import { mergePending, usePendingEvents } from "../../hooks/use-pending";
 import { useServerNow } from "../../hooks/use-server-time";
-import { formatTimeAgo } from "../../utils/format-time";
+import { SAME_SPOT_METRES } from "../../services/location";
+import { formatClockTime, formatDate, getDayKey } from "../../utils/format-time";
 import { formatDistance } from "../../utils/geo";
 import { findNearbyEvent } from "../../utils/nearby-event";
 import { Notice } from "../shared/notice";
@@ -31,12 +32,16 @@ export function NearbyEventNotice({
   if (!nearby) return null;
 
   const { id, title, createdAt } = nearby.event;
-  const distance = formatDistance(nearby.distanceMetres);
+  const { distanceMetres } = nearby;
+  const where =
+    distanceMetres < SAME_SPOT_METRES ? "here" : `${formatDistance(distanceMetres)} away`;
+  const isToday = getDayKey(createdAt) === getDayKey(nowMs);
+  const when = isToday ? `at ${formatClockTime(createdAt)}` : `on ${formatDate(createdAt, nowMs)}`;
   return (
     <Notice
       isFlush
       tone="amber"
-      message={`${title} reported ${distance} away ${formatTimeAgo(createdAt, nowMs)}`}
+      message={`${title} reported ${where} ${when}`}
       action={{ label: "View", onPress: () => navigation.navigate("EventDetail", { eventId: id }) }}
     />
   );

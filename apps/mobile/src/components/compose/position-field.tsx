@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import type { PositionFix } from "../../adapters/types";
 import type { EventKind } from "../../api/types";
 import type { GpsState } from "../../hooks/use-report-position";
-import type { DraftValues, ReportPosition } from "../../schemas/draft";
-import { ACCURACY_LIMIT_METRES, toReportPosition } from "../../services/location";
+import type { Draft, DraftValues, ReportPosition } from "../../schemas/draft";
+import { ACCURACY_LIMIT_METRES, SAME_SPOT_METRES, toReportPosition } from "../../services/location";
 import { radius, spacing, useTheme } from "../../theme";
 import { formatCoordinate, formatDistance, getDistanceMetres } from "../../utils/geo";
 import { MiniMap } from "../map/mini-map";
@@ -15,6 +14,7 @@ import { Button } from "../shared/button";
 import { Card, CARD_PADDING } from "../shared/card";
 import { Icon } from "../shared/icon";
 import { IconTile } from "../shared/icon-tile";
+import { Notice } from "../shared/notice";
 import { Touchable } from "../shared/touchable";
 import { FieldError } from "./field-error";
 import { GpsProblemNotice } from "./gps-problem-notice";
@@ -22,20 +22,21 @@ import { NearbyEventNotice } from "./nearby-event-notice";
 
 const MAP_HEIGHT = 96;
 const CAPTION_HEIGHT = 46;
-const SAME_SPOT_METRES = 5;
 
 interface PositionFieldProps {
-  submissionId: string;
+  draft: Draft;
   kind: EventKind;
   gps: GpsState;
   onOpenPinPicker: () => void;
 }
 
-function getPositionLabel(position: ReportPosition, fix: PositionFix | null): string {
-  const phone = fix && toReportPosition(fix);
-  const distanceMetres = phone && getDistanceMetres(position, phone);
-  const hasMovedAway = distanceMetres !== null && distanceMetres > ACCURACY_LIMIT_METRES;
-  if (position.accuracyMetres !== null && !hasMovedAway) {
+function isPhoneElsewhere(distanceMetres: number | null): boolean {
+  return distanceMetres !== null && distanceMetres > ACCURACY_LIMIT_METRES;
+}
+
+/** `distanceMetres` is from the phone, or null without an accurate fix. */
+function getPositionLabel(position: ReportPosition, distanceMetres: number | null): string {
+  if (position.accuracyMetres !== null && !isPhoneElsewhere(distanceMetres)) {
     return `Your position, within ${Math.ceil(position.accuracyMetres)} m`;
   }
   if (distanceMetres === null) return `Pin at ${formatCoordinate(position)}`;
@@ -44,7 +45,7 @@ function getPositionLabel(position: ReportPosition, fix: PositionFix | null): st
 }
 
 export function PositionField({
-  submissionId,
+  draft,
   kind,
   gps,
   onOpenPinPicker,
@@ -68,27 +69,48 @@ export function PositionField({
     );
   }
 
-  const label = getPositionLabel(position, gps.fix);
+  const phonePosition = gps.fix && toReportPosition(gps.fix);
+  const distanceMetres = phonePosition && getDistanceMetres(position, phonePosition);
+  const label = getPositionLabel(position, distanceMetres);
+  const restoredPosition = draft.values.position;
+  const isRestored =
+    position.lat === restoredPosition?.lat && position.lng === restoredPosition.lng;
   const isPin = position.accuracyMetres === null;
   return (
     <Card isPadded={false}>
       <View style={styles.clip}>
-        <Touchable aria-label={`Adjust position. ${label}`} onPress={onOpenPinPicker}>
+        <View>
           <MiniMap
             coordinate={position}
             kind={kind}
             category={category ?? undefined}
             height={MAP_HEIGHT}
           />
-          <View style={styles.caption}>
-            <Icon name={isPin ? "place" : "gps-fixed"} color={isPin ? "link" : "green"} />
-            <AppText style={styles.text}>{label}</AppText>
-            <AppText variant="bodyStrong" color="link">
-              Adjust
-            </AppText>
-          </View>
-        </Touchable>
-        <NearbyEventNotice submissionId={submissionId} position={position} category={category} />
+          {/* It reaches up over the map, whose street names must stay out of the button's name. */}
+          <Touchable
+            aria-label={`${label}, Adjust position`}
+            onPress={onOpenPinPicker}
+            style={styles.adjustTarget}
+          >
+            <View style={styles.caption}>
+              <Icon name={isPin ? "place" : "gps-fixed"} color={isPin ? "link" : "green"} />
+              <AppText style={styles.text}>{label}</AppText>
+              <AppText variant="bodyStrong" color="link">
+                Adjust
+              </AppText>
+            </View>
+          </Touchable>
+        </View>
+        {isRestored && isPhoneElsewhere(distanceMetres) && (
+          <Notice
+            isFlush
+            tone="orange"
+            icon="wrong-location"
+            message="This pin is from your draft."
+            action={{ label: "Use my position", onPress: () => field.onChange(phonePosition) }}
+          />
+        )}
+        <NearbyEventNotice submissionId={draft.id} position={position} category={category} />
       </View>
     </Card>
   );
@@ -140,6 +162,7 @@ function MissingPosition({
 
 const styles = StyleSheet.create({
   clip: { borderRadius: radius.md, overflow: "hidden" },
+  adjustTarget: { marginTop: -MAP_HEIGHT, paddingTop: MAP_HEIGHT },
   caption: {
     flexDirection: "row",
     alignItems: "center",

@@ -72,6 +72,21 @@ describe("pending records", () => {
     expect(result.current).toEqual({ events: [], unsentCount: 0 });
   });
 
+  it("keeps the same list while its reports go from queued to sending", async () => {
+    const { device, result } = await renderWithQueuedDrafts(usePendingEvents, [
+      { media: ["photo"] },
+      {},
+    ]);
+    const queuedList = result.current;
+    device.server.delay("POST /events", 5_000);
+
+    act(() => device.network.setConnected(true));
+    await advanceTime();
+
+    expect(device.server.listRequests("POST /events")).toHaveLength(2);
+    expect(result.current).toBe(queuedList);
+  });
+
   it("shows a report exactly once in every render while it is sent", async () => {
     const rowCounts: number[] = [];
     function useRows() {

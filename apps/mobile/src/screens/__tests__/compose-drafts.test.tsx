@@ -89,19 +89,28 @@ describe("after the app is killed", () => {
     expect(screen.getByLabelText("Description")).toHaveDisplayValue("Ladder in lane 2");
   });
 
-  it("keeps the draft's position and says how far the user has moved from it", async () => {
+  async function reopenElsewhere() {
     const app = await startReport();
-    app.device.location.fix = {
-      lat: 41.905,
-      lng: -87.645,
-      accuracyMetres: 4,
-      timestampMs: Date.now(),
-    };
+    const timestampMs = Date.now();
+    app.device.location.fix = { lat: 41.905, lng: -87.645, accuracyMetres: 4, timestampMs };
     await restartApp(app);
-
     await pressControl("Report here");
+    return app.device;
+  }
+
+  it("keeps the draft's position and says how far the user has moved from it", async () => {
+    await reopenElsewhere();
 
     expect(screen.getByText("Pin 2.2 km from you")).toBeOnTheScreen();
+  });
+
+  it("offers to replace the draft's position with the user's", async () => {
+    const device = await reopenElsewhere();
+
+    await pressControl("Use my position");
+    await pressControl("Send report");
+
+    expect(device.server.events.list()).toMatchObject([{ lat: 41.905 }]);
   });
 
   it("reopens the form with everything, and the new photo, if the camera was open", async () => {

@@ -103,7 +103,7 @@ describe("a video", () => {
 
     await pickFromLibrary(device, [buildPickedVideo(90), ...buildPickedPhotos(1)]);
 
-    expect(screen.getByText(/lasts 90 s\. Videos can be at most 60 s/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Videos can be at most 60 s\. This one lasts 1:30/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
   });
 

@@ -62,7 +62,7 @@ describe("with GPS", () => {
 
   it("keeps the pin when a new fix arrives after it", async () => {
     const { device } = await openReportForm();
-    await pressControl(/^Adjust position/);
+    await pressControl(/Adjust position$/);
     await placePin(41.89, -87.64);
 
     act(() => device.location.emitFix(buildFix({ accuracyMetres: 3 })));
@@ -197,7 +197,7 @@ describe("a similar event", () => {
   it("is pointed out within 150 m", async () => {
     await openFormNearEvent(41.8858);
 
-    expect(screen.getByText(/^Accident reported (89|90) m away 28 min ago$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Accident reported (89|90) m away at 14:02$/)).toBeOnTheScreen();
   });
 
   it("is not pointed out at 170 m", async () => {

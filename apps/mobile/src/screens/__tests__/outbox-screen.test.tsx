@@ -141,6 +141,29 @@ describe("an item", () => {
     expect(screen.getByText("Your report was not sent. It is in the outbox.")).toBeOnTheScreen();
   });
 
+  it("that has failed is mentioned again when a later item arrives", async () => {
+    const device = await createDeviceWithItems(CRISIS_ENTRY, {});
+    device.server.refuse("POST /crisis/:id/entries", 409, "crisis_closed");
+    device.server.delay("POST /events", 1_000);
+    await renderApp({ device });
+
+    await advanceTime(1_000);
+
+    expect(screen.getByText(/The outbox still has 1 failed item\.$/)).toBeOnTheScreen();
+  });
+
+  it("is not announced a second time when it fails on this screen", async () => {
+    const device = await createDeviceWithItems({});
+    device.server.drop("POST /events", { times: 1 });
+    device.server.refuse("POST /events", 403, "permission_denied");
+    await openOutbox(device);
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText("Failed")).toBeOnTheScreen();
+    expect(screen.queryByText(/It is in the outbox/)).toBeNull();
+  });
+
   it("names the file that failed", async () => {
     const device = await createDeviceWithItems({ media: ["photo", "photo"] });
     device.server.delay("POST /media", 1, { times: 1 });
@@ -191,6 +214,7 @@ describe("actions", () => {
     await pressControl("Retry all");
 
     expect(device.server.events.list()).toHaveLength(3);
+    expect(screen.getByText("3 items reached the control room.")).toBeOnTheScreen();
   });
 
   it("explains why a retry does nothing while offline", async () => {
