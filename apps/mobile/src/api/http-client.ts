@@ -14,7 +14,7 @@ export interface ApiRequest extends AxiosRequestConfig {
 
 interface ResponseObserver {
   /** Called for each response that is the API's own, with its `Date` header. */
-  onApiResponse(dateHeader: string): void;
+  onApiResponse(dateHeader: string, sentAtMs: number): void;
   onUnreachable(): void;
 }
 
@@ -37,6 +37,7 @@ export class HttpClient {
 
   async sendRequest<T>({ isExpectedBody, ...config }: ApiRequest): Promise<T> {
     const route = `${config.method ?? "GET"} ${config.url}`;
+    const sentAtMs = Date.now();
     let response: AxiosResponse<unknown>;
     try {
       response = await this.axios.request(config);
@@ -46,14 +47,14 @@ export class HttpClient {
 
     const { data, status, headers } = response;
     if (isProblem(data)) {
-      this.observer.onApiResponse(String(headers.date));
+      this.observer.onApiResponse(String(headers.date), sentAtMs);
       throw new ApiError(data.code, `${route}: ${data.detail}`, status);
     }
     const isExpected = isExpectedBody
       ? status < 300 && isObject(data) && isExpectedBody(data)
       : status === 204;
     if (!isExpected) throw this.reportFailure(convertForeignResponse(route, status));
-    this.observer.onApiResponse(String(headers.date));
+    this.observer.onApiResponse(String(headers.date), sentAtMs);
     return data as T;
   }
 

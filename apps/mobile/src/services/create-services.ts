@@ -36,8 +36,8 @@ export function createServices(adapters: Adapters): Services {
   const serverClock = new ServerClock(adapters.storage);
   const connectivity = new Connectivity(adapters.network);
   const http = new HttpClient(adapters, {
-    onApiResponse: (dateHeader) => {
-      serverClock.updateOffset(dateHeader);
+    onApiResponse: (dateHeader, sentAtMs) => {
+      serverClock.updateOffset(dateHeader, sentAtMs);
       connectivity.setServerReachable(true);
     },
     onUnreachable: () => connectivity.setServerReachable(false),
