@@ -3,7 +3,7 @@ import { useCallback, useMemo } from "react";
 
 import type { AlarmFilters } from "../api/endpoints";
 import type { Alarm, AlarmSeverity, EquipmentSummary } from "../api/types";
-import { ALARMS } from "../services/sync/collections";
+import { ALARM_RANKS, ALARMS } from "../services/sync/collections";
 import type { RowWindow } from "../services/sync/row-window";
 import { getOnlineQueryKey, type ResourceState } from "../services/sync/synced-resource";
 import { createTextMatcher } from "../utils/text-search";
@@ -13,11 +13,14 @@ import { useResource } from "./use-resource";
 import { useSearchTerm } from "./use-search-term";
 import { useServices } from "./use-services";
 
+type AlarmsState = ResourceState<RowWindow<Alarm>>;
+
+const selectIsLoaded = ({ isLoaded }: AlarmsState) => isLoaded;
 const countCritical = createActiveCounter("critical");
 const countMajor = createActiveCounter("major");
 const countMinor = createActiveCounter("minor");
 
-/** Latest raised first. `search` is the text as it is being typed. */
+/** Latest raised first, then history as it was cleared. `search` is the text as it is being typed. */
 export function useAlarms(filters: AlarmFilters = {}): ListResult<Alarm> {
   const { state, severity, equipmentKind, equipmentId } = filters;
   const search = useSearchTerm(filters.search);
@@ -28,13 +31,14 @@ export function useAlarms(filters: AlarmFilters = {}): ListResult<Alarm> {
   return useCollectionList(ALARMS, view);
 }
 
-/** Counted on the device, which holds every active alarm, so the counts always match the list. */
-export function useActiveAlarmCounts(): Record<AlarmSeverity, number> {
-  return {
+/** Null until the alarms have loaded. Counted on the device, so they move with the list. */
+export function useActiveAlarmCounts(): Record<AlarmSeverity, number> | null {
+  const counts = {
     critical: useResource(ALARMS, countCritical) ?? 0,
     major: useResource(ALARMS, countMajor) ?? 0,
     minor: useResource(ALARMS, countMinor) ?? 0,
   };
+  return useResource(ALARMS, selectIsLoaded) ? counts : null;
 }
 
 export function useAlarmBadgeCount(): number {
@@ -47,7 +51,7 @@ export function useEquipmentSummary(equipmentId: string): EquipmentSummary | und
   const latestRaisedAt = useResource(
     ALARMS,
     useCallback(
-      ({ data }: ResourceState<RowWindow<Alarm>>) =>
+      ({ data }: AlarmsState) =>
         data.rows.find((alarm) => alarm.equipmentId === equipmentId)?.raisedAt ?? null,
       [equipmentId],
     ),
@@ -61,8 +65,12 @@ export function useEquipmentSummary(equipmentId: string): EquipmentSummary | und
 }
 
 function createActiveCounter(severity: AlarmSeverity) {
-  return ({ data }: ResourceState<RowWindow<Alarm>>): number =>
-    data.rows.filter((alarm) => alarm.state === "active" && alarm.severity === severity).length;
+  return ({ data, isLoaded }: AlarmsState): number => {
+    // Before the first load, the window holds only the rows that have arrived live.
+    if (!isLoaded) return 0;
+    const alarms = data.rows.filter((row) => ALARMS.isCurrent(row) && row.severity === severity);
+    return alarms.length + (data.omittedCounts?.[ALARM_RANKS[severity]] ?? 0);
+  };
 }
 
 function buildView(filters: AlarmFilters): ListView<Alarm> {
@@ -84,6 +92,7 @@ function buildView(filters: AlarmFilters): ListView<Alarm> {
             filters: historyFilters,
             listPage: (api, page) => api.listAlarms({ ...historyFilters, ...page }),
           },
+    isHistoryAppended: true,
     isSearch: search !== undefined,
   };
 }

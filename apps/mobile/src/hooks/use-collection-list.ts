@@ -17,6 +17,8 @@ export interface ListView<T> {
   isListed: (row: T) => boolean;
   /** The same selection on the server. Omit it if the window always holds every match. */
   history?: HistoryQuery<T>;
+  /** The server pages in another order, so sorting would insert history above the rows in view. */
+  isHistoryAppended?: boolean;
   /** The server is asked even if the window is complete, since it matches text more leniently. */
   isSearch?: boolean;
 }
@@ -43,15 +45,11 @@ export function useCollectionList<T extends SyncedRow>(
 
   const items = useMemo(() => {
     if (history.rows.length === 0) return windowItems;
-    const windowRows = indexRows(window.rows);
-    // The window is the later source for a row that it holds, and holds every current row.
-    const serverMatches = history.rows.filter((row) => {
-      const windowRow = windowRows.get(row.id);
-      if (!windowRow) return !definition.isCurrent(row);
-      return windowRow.updatedAt < row.updatedAt || isSameVersion(windowRow, row);
-    });
-    return mergeRows(windowItems, serverMatches, definition);
-  }, [definition, history.rows, window.rows, windowItems]);
+    const historyItems = selectHistoryRows(history.rows, window.rows, definition);
+    return view.isHistoryAppended
+      ? [...indexRows([...windowItems, ...historyItems]).values()]
+      : mergeRows(windowItems, historyItems, definition);
+  }, [definition, history.rows, view, window.rows, windowItems]);
 
   const hasMore = hasHistory && (history.hasNextPage ?? true) && !history.error;
   const { fetchOlderRows, isFetching } = history;
@@ -79,6 +77,21 @@ export function useCollectionList<T extends SyncedRow>(
     () => ({ items, status, isRefreshing, refresh, hasMore, isLoadingMore, loadMore }),
     [items, status, isRefreshing, refresh, hasMore, isLoadingMore, loadMore],
   );
+}
+
+/** Leaves out the rows that have changed since their page was fetched. */
+function selectHistoryRows<T extends SyncedRow>(
+  historyRows: T[],
+  windowRows: T[],
+  definition: CollectionDefinition<T>,
+): T[] {
+  const windowRowsById = indexRows(windowRows);
+  return historyRows.filter((row) => {
+    const windowRow = windowRowsById.get(row.id);
+    // The window holds every row that is still current.
+    if (!windowRow) return !definition.isCurrent(row);
+    return windowRow.updatedAt < row.updatedAt || isSameVersion(windowRow, row);
+  });
 }
 
 /** A deletion on this device leaves `updatedAt` as it was until the tombstone arrives. */

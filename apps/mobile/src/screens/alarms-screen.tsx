@@ -15,7 +15,6 @@ const NO_FILTERS: AlarmLogFilters = { search: "" };
 export function AlarmsScreen({ navigation }: TabScreenProps<"Alarms">) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const alarms = useAlarms(filters);
-  const areCountsKnown = useAlarms().status === "ready";
   const nowMs = useServerNow();
   const emptyState = useAllClearState(
     "No alarms",
@@ -37,7 +36,6 @@ export function AlarmsScreen({ navigation }: TabScreenProps<"Alarms">) {
         header={
           <AlarmFilterBar
             filters={filters}
-            areCountsKnown={areCountsKnown}
             onChange={(changes) => setFilters((current) => ({ ...current, ...changes }))}
           />
         }

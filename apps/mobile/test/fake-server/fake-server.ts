@@ -29,6 +29,8 @@ export class FakeServer extends FakeTransport {
   config = buildConfig();
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
+  /** How long a new socket takes to open. */
+  socketOpenDelayMs = 0;
   /** Undefined while the centre is in constant contact. */
   centreLastSeenAt: string | null | undefined;
 
@@ -76,6 +78,7 @@ export class FakeServer extends FakeTransport {
 
   openSocket(): WebSocket {
     const socket = new FakeSocket({
+      openDelayMs: this.socketOpenDelayMs,
       canConnect: () => !this.isBlocked("GET /live"),
       isTokenValid: (accessToken) => this.findUserId(accessToken) !== undefined,
       buildHeartbeat: () => ({ type: "heartbeat", centreLastSeenAt: this.getCentreLastSeenAt() }),

@@ -5,6 +5,7 @@ const ABNORMAL_CLOSE_CODE = 1006;
 const TOKEN_REJECTED_CLOSE_CODE = 4401;
 
 interface SocketHost {
+  openDelayMs: number;
   canConnect(): boolean;
   isTokenValid(accessToken: string): boolean;
   buildHeartbeat(): LiveMessage;
@@ -24,10 +25,10 @@ export class FakeSocket {
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly host: SocketHost) {
-    void Promise.resolve().then(() => {
-      if (host.canConnect()) this.onopen?.();
-      else this.closeFromServer();
-    });
+    const connectSocket = () => (host.canConnect() ? this.onopen?.() : this.closeFromServer());
+    // Jest would postpone a 0 ms timer that is set from another timer by 1 ms.
+    if (host.openDelayMs > 0) setTimeout(connectSocket, host.openDelayMs);
+    else void Promise.resolve().then(connectSocket);
   }
 
   send(text: string): void {

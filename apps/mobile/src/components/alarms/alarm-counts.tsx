@@ -12,14 +12,12 @@ const SEVERITIES = ["critical", "major", "minor"] as const;
 const MIN_TILE_WIDTH = 80;
 
 interface AlarmCountsProps {
-  /** False before any alarm data has loaded, when a zero would read as all clear. */
-  isKnown: boolean;
   selectedSeverity: AlarmSeverity | undefined;
   onSelect: (severity: AlarmSeverity | undefined) => void;
 }
 
 /** The active alarms by severity. Each tile also filters the log to what it counts. */
-export function AlarmCounts({ isKnown, selectedSeverity, onSelect }: AlarmCountsProps) {
+export function AlarmCounts({ selectedSeverity, onSelect }: AlarmCountsProps) {
   const styles = useStyles();
   const { tones } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -30,7 +28,7 @@ export function AlarmCounts({ isKnown, selectedSeverity, onSelect }: AlarmCounts
       {SEVERITIES.map((severity) => {
         const { label, tone } = ALARM_SEVERITIES[severity];
         const isSelected = severity === selectedSeverity;
-        const count = isKnown ? counts[severity] : null;
+        const count = counts?.[severity];
 
         function toggleSeverity() {
           playHaptic("selection");

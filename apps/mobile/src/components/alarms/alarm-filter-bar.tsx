@@ -25,16 +25,14 @@ const KIND_OPTIONS = (["field", "system"] as const).map((value) => ({
 
 interface AlarmFilterBarProps {
   filters: AlarmLogFilters;
-  areCountsKnown: boolean;
   onChange: (changes: Partial<AlarmLogFilters>) => void;
 }
 
-export function AlarmFilterBar({ filters, areCountsKnown, onChange }: AlarmFilterBarProps) {
+export function AlarmFilterBar({ filters, onChange }: AlarmFilterBarProps) {
   return (
     <>
       <View style={styles.padded}>
         <AlarmCounts
-          isKnown={areCountsKnown}
           selectedSeverity={filters.severity}
           onSelect={(severity) => onChange({ severity, state: severity && "active" })}
         />

@@ -152,9 +152,19 @@ describe("Android's storage limits", () => {
     await runAppOnce(device);
     device.network.setConnected(false);
 
+    const { result } = await restartWith(device, () => useAlarms({ severity: "critical" }));
+
+    expect(result.current.items).toHaveLength(100);
+  });
+
+  it("do not lower the active counts after an offline start", async () => {
+    const device = createFloodedDevice();
+    await runAppOnce(device);
+    device.network.setConnected(false);
+
     const { result } = await restartWith(device, () => useActiveAlarmCounts());
 
-    expect(result.current.critical).toBe(100);
+    expect(result.current).toEqual({ critical: 100, major: 0, minor: 9_900 });
   });
 
   it("lose no alarm once the app is online again", async () => {

@@ -69,6 +69,38 @@ describe("paging", () => {
     expect(result.current.hasMore).toBe(false);
   });
 
+  it("leaves no gap after the window is reloaded with as many rows as before", async () => {
+    const device = createDeviceWithLogbook(350);
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+    await loadMore(result);
+    device.setAppState("background");
+    await advanceTime(2 * 60 * 60_000);
+    const createdAt = getTimeMinutesAgo(-60);
+    device.server.logEntries.put(
+      ...Array.from({ length: 250 }, () => buildLogEntry({ createdAt })),
+    );
+
+    device.setAppState("active");
+    await advanceTime();
+
+    expect(listIds(result.current).indexOf("entry-0")).toBe(250);
+  });
+
+  it("adds older alarms below the rows that are already listed", async () => {
+    const device = createTestDevice();
+    device.server.alarms.put(
+      buildAlarm({ raisedAt: getTimeMinutesAgo(9_000) }),
+      ...Array.from({ length: 250 }, () => buildAlarm({ state: "cleared" })),
+    );
+    const { result } = await renderHookWithServices(() => useAlarms(), { device });
+    const windowIds = listIds(result.current);
+
+    await loadMore(result);
+
+    expect(result.current.items).toHaveLength(251);
+    expect(listIds(result.current).slice(0, 201)).toEqual(windowIds);
+  });
+
   it("removes a row of the loaded history when it is deleted", async () => {
     const device = createDeviceWithLogbook(250);
     const { result } = await renderHookWithServices(() => useLogbook(), { device });
@@ -126,6 +158,18 @@ describe("filters", () => {
     expect(listIds(result.current)).toEqual(["closed"]);
   });
 
+  it("lists an event that was reported and closed during hours in the background", async () => {
+    const { result, device } = await renderHookWithServices(() => useEvents({ status: "closed" }));
+    device.setAppState("background");
+    await advanceTime(2 * 60 * 60_000);
+    device.server.events.put(buildEvent({ id: "closed", status: "closed" }));
+
+    device.setAppState("active");
+    await advanceTime();
+
+    expect(listIds(result.current)).toEqual(["closed"]);
+  });
+
   it("reports closed events as unavailable offline, not as none", async () => {
     const { result, device, rerender } = await renderHookWithServices(useEvents);
     act(() => device.network.setConnected(false));
@@ -178,6 +222,19 @@ describe("search", () => {
     await advanceTime();
 
     expect(listIds(result.current)).toEqual(["new", "old"]);
+  });
+
+  it("is repeated after a timeout, although other requests succeed", async () => {
+    const device = createDeviceWithAlarmHistory();
+    const { result, typeSearch } = await renderSearch(device, "old");
+    device.server.delay("GET /alarms", 60_000, { times: 1 });
+    await typeSearch();
+    await advanceTime(10_000);
+
+    device.server.events.put(buildEvent());
+    await advanceTime(30_000);
+
+    expect(listIds(result.current)).toEqual(["old"]);
   });
 
   it("is sent only once the user pauses", async () => {

@@ -10,7 +10,7 @@ import {
 } from "../../../test/factories";
 import { renderHookWithServices } from "../../../test/render-with-services";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
-import { useAlarms } from "../use-alarms";
+import { useActiveAlarmCounts, useAlarms } from "../use-alarms";
 import { useAlert, useAlertBadgeCount, useAlerts, useNewCriticalAlerts } from "../use-alerts";
 import { useComments, useDeleteComment } from "../use-comments";
 import { useOpenCrisis } from "../use-crisis";
@@ -162,6 +162,31 @@ it("shows by polling what changed while the socket was silently dead", async () 
   await advanceTime(35_000 + 30_000);
 
   expect(result.current).toEqual(["cleared", "Power cut"]);
+});
+
+it("gives no alarm counts while only live rows have arrived", async () => {
+  const device = createTestDevice();
+  device.server.alarms.put(...buildAlarms(3));
+  device.server.delay("GET /alarms", 5_000);
+  const { result } = await renderHookWithServices(() => useActiveAlarmCounts(), { device });
+
+  device.server.alarms.put(buildAlarm());
+  await advanceTime(1_000);
+
+  expect(result.current).toBeNull();
+});
+
+it("fetches a crisis again whose request failed during a longer sync", async () => {
+  const { result, device, services } = await renderHookWithServices(() => useOpenCrisis());
+  device.server.delay("GET /alarms", 5_000, { times: 1 });
+  void services.sync.syncAll();
+  await advanceTime(1_000);
+  device.server.drop("GET /crisis", { times: 1 });
+
+  device.server.crises.put(buildCrisis({ name: "Power cut" }));
+  await advanceTime(30_000);
+
+  expect(result.current?.name).toBe("Power cut");
 });
 
 describe("deleting a comment", () => {

@@ -87,6 +87,21 @@ describe("useLastSyncAtMs", () => {
     expect(result.current).toBe(NOW_MS + 10 * MINUTE_MS);
   });
 
+  it("does not move for a response that waited while the app was suspended", async () => {
+    const { result, device, services } = await renderHookWithServices(useLastSyncAtMs);
+    device.server.delay("GET /alarms", 1_000, { times: 1 });
+    void services.sync.syncAll();
+    await advanceTime();
+    act(() => device.setAppState("background"));
+    jest.setSystemTime(NOW_MS + 40 * MINUTE_MS);
+    device.server.delay("*", MINUTE_MS);
+
+    act(() => device.setAppState("active"));
+    await advanceTime(2_000);
+
+    expect(result.current).toBe(NOW_MS);
+  });
+
   it("survives a restart", async () => {
     const { result } = await restartWithFault(useLastSyncAtMs, (server) => server.drop("*"));
 

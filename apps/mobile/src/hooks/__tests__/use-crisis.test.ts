@@ -110,6 +110,29 @@ describe("an external user", () => {
     expect(listStoredText(device)).not.toContain("Restricted");
   });
 
+  it("does not store their own entry when its retry is acknowledged after closing", async () => {
+    const { device, services } = await renderDuringCrisis();
+    device.server.crises.put(CLOSED_CRISIS);
+    await advanceTime();
+
+    const [record] = device.server.crisisEntries.list();
+    await services.sync.storeSentRecord({ type: "crisisEntry", record });
+
+    expect(listStoredText(device)).not.toContain("Restricted decision");
+  });
+
+  it("does not store an entry that a slow socket delivers after closing", async () => {
+    const { device } = await renderDuringCrisis();
+    device.server.crises.put(CLOSED_CRISIS);
+    await advanceTime();
+
+    const items = device.server.crisisEntries.list();
+    device.server.pushMessage({ type: "crisisEntry.updated", items });
+    await advanceTime(5_000);
+
+    expect(listStoredText(device)).not.toContain("Restricted decision");
+  });
+
   it("keeps nothing of one crisis when the next has opened meanwhile", async () => {
     const { result, device } = await renderDuringCrisis();
     act(() => device.network.setConnected(false));

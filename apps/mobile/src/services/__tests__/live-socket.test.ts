@@ -103,6 +103,28 @@ it("reconnects at once when the phone's link comes back", async () => {
   expect(getLiveState()).toBe("connected");
 });
 
+it("syncs once for a reconnection", async () => {
+  const { device, server } = await startConnected();
+  device.setAppState("background");
+  server.socketOpenDelayMs = 300;
+
+  device.setAppState("active");
+  await advanceTime(5_000);
+
+  expect(server.listRequests("GET /alerts")).toHaveLength(1);
+});
+
+it("syncs within a second when the socket does not answer", async () => {
+  const { device, server } = await startConnected();
+  device.setAppState("background");
+  server.socketOpenDelayMs = 20_000;
+
+  device.setAppState("active");
+  await advanceTime(1_000);
+
+  expect(server.listRequests("GET /alerts")).toHaveLength(1);
+});
+
 it("ignores a message type that a later server adds", async () => {
   const { server, getLiveState } = await startConnected();
 

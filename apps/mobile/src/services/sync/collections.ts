@@ -17,7 +17,7 @@ import type { CollectionDefinition, PageLoader } from "./synced-collection";
 const MAX_THREAD_BYTES = 250_000;
 
 const ALERT_RANKS: Record<AlertSeverity, number> = { info: 0, warning: 1, critical: 2 };
-const ALARM_RANKS: Record<AlarmSeverity, number> = { minor: 0, major: 1, critical: 2 };
+export const ALARM_RANKS: Record<AlarmSeverity, number> = { minor: 0, major: 1, critical: 2 };
 
 /** The server's times have one fixed format, so they sort as strings. */
 function compareNewestFirst<T extends SyncedRow>(getTime: (row: T) => string) {

@@ -22,7 +22,10 @@ export class LiveRows {
   private readonly pendingRows = new Map<SyncedCollection<SyncedRow>, SyncedRow[]>();
   private readonly throttle = new Throttle(() => this.deliverRows(), BATCH_INTERVAL_MS);
 
-  constructor(private readonly resources: UserResources) {}
+  constructor(
+    private readonly resources: UserResources,
+    private readonly canReadCrisis: (crisisId: string) => boolean,
+  ) {}
 
   addMessage(message: RowsMessage): void {
     this.routeRows(message);
@@ -47,9 +50,9 @@ export class LiveRows {
       case "comment.updated":
         return message.items.forEach((row) => this.queueRows(defineComments(row.eventId), [row]));
       case "crisisEntry.updated":
-        return message.items.forEach((row) =>
-          this.queueRows(defineCrisisEntries(row.crisisId), [row]),
-        );
+        return message.items
+          .filter((row) => this.canReadCrisis(row.crisisId))
+          .forEach((row) => this.queueRows(defineCrisisEntries(row.crisisId), [row]));
     }
   }
 

@@ -16,6 +16,8 @@ export interface RowWindow<T> {
   rows: T[];
   /** The server has rows that are not in `rows`. */
   hasOlder: boolean;
+  /** By rank, how many current rows did not fit in storage. Absent once the window is reloaded. */
+  omittedCounts?: Record<number, number>;
 }
 
 export interface RowRules<T> {
@@ -49,7 +51,7 @@ export function mergeIntoWindow<T extends SyncedRow>(
   const recentRows = rows.filter((row) => !rules.isCurrent(row));
   if (recentRows.length <= MAX_RECENT_ROWS_IN_MEMORY) return { ...window, rows };
   const evictedRows = new Set(recentRows.slice(MAX_RECENT_ROWS_IN_MEMORY / 2));
-  return { rows: rows.filter((row) => !evictedRows.has(row)), hasOlder: true };
+  return { ...window, rows: rows.filter((row) => !evictedRows.has(row)), hasOlder: true };
 }
 
 /** Replaces the window, except for rows that changed after the server read it at `syncedUntil`. */
@@ -64,7 +66,7 @@ export function replaceWindow<T extends SyncedRow>(
   );
   const rows = mergeRows(keptRows, loaded.rows, rules);
   const isUnchanged = rows === keptRows && rows.length === window.rows.length;
-  if (isUnchanged && loaded.hasOlder === window.hasOlder) return window;
+  if (isUnchanged && loaded.hasOlder === window.hasOlder && !window.omittedCounts) return window;
   return { rows, hasOlder: loaded.hasOlder };
 }
 
@@ -73,10 +75,11 @@ export function selectRowsToStore<T extends SyncedRow>(
   window: RowWindow<T>,
   rules: RowRules<T>,
   maxBytes: number,
-): { stored: RowWindow<T>; hasAllCurrentRows: boolean } {
-  const { getRank } = rules;
-  const currentRows = window.rows.filter(rules.isCurrent);
-  if (getRank) currentRows.sort((first, second) => getRank(second) - getRank(first));
+): RowWindow<T> {
+  const { getRank = () => 0 } = rules;
+  const currentRows = window.rows
+    .filter(rules.isCurrent)
+    .sort((first, second) => getRank(second) - getRank(first));
   const recentRows = window.rows.filter((row) => !rules.isCurrent(row)).slice(0, RECENT_ROW_COUNT);
 
   const rows: T[] = [];
@@ -86,10 +89,14 @@ export function selectRowsToStore<T extends SyncedRow>(
     if (totalBytes > maxBytes) break;
     rows.push(row);
   }
-  return {
-    stored: { rows, hasOlder: window.hasOlder || rows.length < window.rows.length },
-    hasAllCurrentRows: rows.length >= currentRows.length,
-  };
+  const hasOlder = window.hasOlder || rows.length < window.rows.length;
+  if (rows.length >= currentRows.length) return { ...window, rows, hasOlder };
+
+  const omittedCounts = { ...window.omittedCounts };
+  for (const rank of currentRows.slice(rows.length).map(getRank)) {
+    omittedCounts[rank] = (omittedCounts[rank] ?? 0) + 1;
+  }
+  return { rows, hasOlder, omittedCounts };
 }
 
 export function indexRows<T extends { id: string }>(rows: T[]): Map<string, T> {

@@ -92,6 +92,7 @@ export class SyncService {
       case "logEntry":
         return this.storeRow(LOGBOOK, record);
       case "crisisEntry":
+        if (!this.userSync?.canReadCrisis(record.crisisId)) return;
         return this.storeRow(defineCrisisEntries(record.crisisId), record);
       case "crisis":
         return this.storeRow(CRISES, record);

@@ -43,6 +43,11 @@ export class SyncStatusRecorder {
     void this.restoreLastSyncTime();
   }
 
+  isLiveAndCurrent(): boolean {
+    const { liveState, phase } = this.store.getState();
+    return liveState === "connected" && phase === "current";
+  }
+
   stopRecording(): void {
     this.isStopped = true;
   }

@@ -4,6 +4,7 @@ import type { Api, PageParameters } from "../../api/endpoints";
 import type { Page } from "../../api/types";
 import type { CacheEntry } from "./cache-storage";
 import {
+  indexRows,
   mergeIntoWindow,
   RECENT_ROW_COUNT,
   replaceWindow,
@@ -13,7 +14,6 @@ import {
   type SyncedRow,
 } from "./row-window";
 import {
-  getOnlineQueryKey,
   SyncedResource,
   type ResourceContext,
   type ResourceIdentity,
@@ -80,12 +80,11 @@ export class SyncedCollection<T extends SyncedRow> extends SyncedResource<
   }
 
   protected override publishState(state: ResourceState<RowWindow<T>>): void {
-    const hasLostRows = state.data.rows.length < this.state.data.rows.length;
+    const rowsById = indexRows(state.data.rows);
+    const hasLostRows = this.state.data.rows.some(({ id }) => !rowsById.has(id));
     super.publishState(state);
-    if (!hasLostRows || !state.isLoaded) return;
     // Loaded history continues from the window, so it would now leave a gap.
-    const queryKey = getOnlineQueryKey(this.definition);
-    void this.context.queryClient.invalidateQueries({ queryKey });
+    if (hasLostRows && state.isLoaded) this.invalidateOnlineQueries();
   }
 }
 
@@ -108,8 +107,8 @@ function createSource<T extends SyncedRow>(
       };
     },
     packData: (window) => {
-      const selection = selectRowsToStore(window, definition, definition.maxCacheBytes);
-      return { stored: selection.stored, isResumable: selection.hasAllCurrentRows };
+      const stored = selectRowsToStore(window, definition, definition.maxCacheBytes);
+      return { stored, isResumable: !stored.omittedCounts };
     },
     unpackData: (stored) => ({ ...stored, rows: stored.rows.sort(definition.compareRows) }),
   };

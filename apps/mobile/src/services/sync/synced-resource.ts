@@ -105,12 +105,15 @@ export class SyncedResource<TData, TStored = unknown> {
     return this.state.data;
   }
 
-  /** Fetches the changes, or with `isReload` the whole window. Resolves to the error, or null. */
-  async syncData({ isReload = false } = {}): Promise<unknown> {
+  getError(): unknown {
+    return this.state.error;
+  }
+
+  /** Fetches the changes, or with `isReload` the whole window. Never rejects: see `getError`. */
+  async syncData({ isReload = false } = {}): Promise<void> {
     this.isSyncRequested = true;
     this.isReloadRequested ||= isReload;
     await this.runSync();
-    return this.state.error;
   }
 
   eraseData(error: unknown = null): void {
@@ -139,6 +142,10 @@ export class SyncedResource<TData, TStored = unknown> {
     this.state = state;
     this.context.queryClient.setQueryData(getWindowQueryKey(this.source), state);
     this.context.onStateChange?.();
+  }
+
+  protected invalidateOnlineQueries(): void {
+    void this.context.queryClient.invalidateQueries({ queryKey: getOnlineQueryKey(this.source) });
   }
 
   /** Changes the data without moving the cursor. */
@@ -189,7 +196,10 @@ export class SyncedResource<TData, TStored = unknown> {
     this.isReloadRequested = false;
     try {
       const update = await this.source.fetchUpdate(syncedUntil);
-      if (generation === this.generation) this.applyUpdate(update);
+      if (generation !== this.generation) return;
+      // A reload does not bring the changes to rows outside the window.
+      if (syncedUntil === null && this.state.isLoaded) this.invalidateOnlineQueries();
+      this.applyUpdate(update);
     } catch (error) {
       if (generation !== this.generation) return;
       if (hasStatus(error, 403)) this.eraseData(error);

@@ -10,7 +10,7 @@ import { SyncedTraffic } from "./synced-traffic";
 /** What can be done with a resource without knowing the type of its data. */
 export type AnyResource = { source: ResourceIdentity } & Pick<
   SyncedResource<unknown>,
-  "syncData" | "eraseData" | "flushCache" | "stopResource"
+  "syncData" | "getError" | "eraseData" | "flushCache" | "stopResource"
 >;
 
 /** Everything that one user has on the device. */

@@ -3,22 +3,20 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { Adapters, Unsubscribe } from "../../adapters/types";
 import type { Api } from "../../api/endpoints";
-import { hasStatus, isServerError } from "../../api/errors";
+import { hasStatus, isServerError, isUnreachableError } from "../../api/errors";
 import type { LiveMessage, Permission } from "../../api/types";
 import type { Connectivity } from "../connectivity";
-import { LiveSocket } from "../live-socket";
 import type { ServerClock } from "../server-clock";
 import { hasPermission, type Session } from "../session";
-import { ignoreFailure } from "../stored-value";
 import { eraseImageCache, type CacheStorage } from "./cache-storage";
-import { defineCrisisEntries, EVENT_PINS } from "./collections";
+import { CRISES, defineCrisisEntries, EVENT_PINS } from "./collections";
 import { LiveRows } from "./live-rows";
 import type { SyncedRow } from "./row-window";
+import { SyncScheduler } from "./sync-scheduler";
 import { SyncStatusRecorder, type SyncStatus } from "./sync-status";
 import type { CollectionDefinition } from "./synced-collection";
 import { UserResources, type AnyResource } from "./user-resources";
 
-const POLL_INTERVAL_MS = 30_000;
 const FEED_STATUS_PERMISSION: Permission = "alerts:read";
 
 export interface SyncDependencies {
@@ -30,76 +28,77 @@ export interface SyncDependencies {
   session: Session;
 }
 
-/** Keeps one signed-in user's data current: live while the socket is up, and by polling otherwise. */
+type RequestName = "user" | "feedStatus";
+
+/** Keeps one signed-in user's data current, and within what that user may read. */
 export class UserSync {
   readonly resources: UserResources;
 
   private readonly status: SyncStatusRecorder;
-  private readonly socket: LiveSocket;
+  private readonly scheduler: SyncScheduler;
   private readonly liveRows: LiveRows;
-  private readonly subscriptions: Unsubscribe[];
-  private pollTimer: ReturnType<typeof setInterval> | undefined;
+  private readonly unsubscribeFromQueries: Unsubscribe;
+  /** Why each request that belongs to no resource failed the last time, if it did. */
+  private readonly requestErrors = new Map<RequestName, unknown>();
+  private resumeCount = 0;
   private openCrisis: { id: string; releaseEntries: Unsubscribe } | null = null;
 
   constructor(
     userId: string,
     private readonly cache: CacheStorage,
-    private readonly statusStore: StoreApi<SyncStatus>,
+    statusStore: StoreApi<SyncStatus>,
     private readonly dependencies: SyncDependencies,
   ) {
-    const { adapters, api, connectivity, queryClient, serverClock, session } = dependencies;
+    const { api, queryClient, serverClock } = dependencies;
     const lastSyncEntry = cache.getEntry(userId, "last-sync");
     this.status = new SyncStatusRecorder(statusStore, lastSyncEntry, serverClock);
     const onSyncError = (error: unknown): void => this.handleSyncError(error);
     const context = { api, queryClient, serverClock, onSyncError };
     this.resources = new UserResources(userId, cache, context, () => this.followOpenCrisis());
-    this.liveRows = new LiveRows(this.resources);
-    this.socket = new LiveSocket(adapters, session, {
-      onStateChange: (liveState) => this.status.recordLiveState(liveState),
+    this.liveRows = new LiveRows(this.resources, (crisisId) => this.canReadCrisis(crisisId));
+    this.scheduler = new SyncScheduler(dependencies, this.status, {
+      onSyncDue: () => void this.syncAll(),
       onMessage: (message) => this.handleLiveMessage(message),
+      onResume: () => this.handleResume(),
+      onBackground: () => this.resources.listResources().forEach((each) => each.flushCache()),
     });
-    const unsubscribeFromConnectivity = connectivity.store.subscribe((state, previous) => {
-      const hasLinkChanged = state.isDeviceConnected !== previous.isDeviceConnected;
-      if (hasLinkChanged || state.isForeground !== previous.isForeground) this.followConnectivity();
-    });
-    // History that fails to load must not pass for the end of its list.
-    const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
+    // A search or a page of history that fails to load must not pass for the end of its list.
+    this.unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== "updated" || event.action.type !== "error") return;
-      if (isServerError(event.action.error)) this.status.recordFailure();
+      const { error } = event.action;
+      if (isServerError(error) || isUnreachableError(error)) this.status.recordFailure();
     });
-    this.subscriptions = [unsubscribeFromConnectivity, unsubscribeFromQueries];
     this.eraseForbiddenResources();
-    this.followConnectivity();
+    this.scheduler.startScheduling();
   }
 
   stopSync(): void {
     this.status.stopRecording();
-    for (const unsubscribe of this.subscriptions) unsubscribe();
-    this.socket.closeConnection();
+    this.unsubscribeFromQueries();
+    this.scheduler.stopScheduling();
     this.liveRows.discardRows();
-    clearInterval(this.pollTimer);
     for (const resource of this.resources.listResources()) resource.stopResource();
   }
 
   /** Fetches the changes to the profile and to everything in use. Never rejects. */
   async syncAll(): Promise<void> {
-    const { queryClient, session } = this.dependencies;
-    const errors = await Promise.all([
-      this.reportErrorOf(session.reloadUser()),
-      this.reportErrorOf(this.loadFeedStatus()),
+    const { resumeCount } = this;
+    await Promise.all([
+      this.reloadUser(),
+      this.trackRequest("feedStatus", this.loadFeedStatus()),
       ...this.resources.listResourcesInUse().map((resource) => this.syncResource(resource)),
     ]);
-    if (errors.some(isSyncFailure)) return;
+    // Responses that waited while the app was suspended say nothing about the present.
+    if (resumeCount !== this.resumeCount || this.hasSyncFailure()) return;
     this.status.recordSuccess();
-    void queryClient.refetchQueries({
+    void this.dependencies.queryClient.refetchQueries({
       type: "active",
       predicate: (query) => query.state.status === "error",
     });
   }
 
-  /** Resolves to the error, or to null. */
-  async syncResource(resource: AnyResource, options?: { isReload: boolean }): Promise<unknown> {
-    return this.isPermitted(resource.source.permission) ? resource.syncData(options) : null;
+  async syncResource(resource: AnyResource, options?: { isReload: boolean }): Promise<void> {
+    if (this.isPermitted(resource.source.permission)) await resource.syncData(options);
   }
 
   /** Syncs a thread now, and keeps it in sync until the returned function is called. */
@@ -107,6 +106,11 @@ export class UserSync {
     const thread = this.resources.getCollection(definition);
     void this.syncResource(thread);
     return this.resources.retainThread(thread);
+  }
+
+  /** An entry can still arrive after its crisis has closed, on a slow socket or in a retry. */
+  canReadCrisis(crisisId: string): boolean {
+    return !this.isExternalUser() || crisisId === this.openCrisis?.id;
   }
 
   eraseAfterPermissionLoss(): void {
@@ -119,32 +123,15 @@ export class UserSync {
     this.eraseThreadsAndImages();
   }
 
-  private followConnectivity(): void {
-    const { isDeviceConnected, isForeground } = this.dependencies.connectivity.store.getState();
-    clearInterval(this.pollTimer);
-    if (isDeviceConnected && isForeground) this.socket.openConnection();
-    else this.socket.closeConnection();
-
-    if (!isForeground) {
-      for (const resource of this.resources.listResources()) resource.flushCache();
-      return;
-    }
+  private handleResume(): void {
+    this.resumeCount += 1;
     this.status.recordResume();
     this.resources.traffic.updateStaleness();
-    this.pollTimer = setInterval(() => this.pollUnlessLive(), POLL_INTERVAL_MS);
-    void this.syncAll();
-  }
-
-  private pollUnlessLive(): void {
-    const { phase, liveState } = this.statusStore.getState();
-    const { isServerReachable } = this.dependencies.connectivity.store.getState();
-    if (liveState !== "connected" || phase !== "current" || !isServerReachable) void this.syncAll();
   }
 
   private handleLiveMessage(message: LiveMessage): void {
     switch (message.type) {
       case "ready":
-        void this.syncAll();
         break;
       case "heartbeat":
         this.status.recordHeartbeat();
@@ -154,7 +141,7 @@ export class UserSync {
         break;
       case "crisis.changed":
         void this.syncResource(this.resources.crises);
-        void this.reportErrorOf(this.dependencies.session.reloadUser());
+        void this.reloadUser();
         break;
       case "traffic.changed":
         void this.syncResource(this.resources.traffic);
@@ -169,7 +156,7 @@ export class UserSync {
 
   /** The open crisis's logbook is always synced, so that it can be read offline. */
   private followOpenCrisis(): void {
-    const id = this.resources.crises.getData().rows.find(({ status }) => status === "open")?.id;
+    const id = this.resources.crises.getData().rows.find(CRISES.isCurrent)?.id;
     if (id === this.openCrisis?.id) return;
     const hasAccessEnded = this.isExternalUser() && this.openCrisis !== null;
     this.openCrisis?.releaseEntries();
@@ -200,25 +187,35 @@ export class UserSync {
     void eraseImageCache();
   }
 
+  private reloadUser(): Promise<void> {
+    return this.trackRequest("user", this.dependencies.session.reloadUser());
+  }
+
   private async loadFeedStatus(): Promise<void> {
     if (!this.isPermitted(FEED_STATUS_PERMISSION)) return;
     const { centreLastSeenAt } = await this.dependencies.api.getFeedStatus();
     this.status.recordCentreContact(centreLastSeenAt);
   }
 
-  private async reportErrorOf(work: Promise<void>): Promise<unknown> {
+  private async trackRequest(name: RequestName, request: Promise<void>): Promise<void> {
     try {
-      await work;
-      return null;
+      await request;
+      this.requestErrors.delete(name);
     } catch (error) {
+      this.requestErrors.set(name, error);
       this.handleSyncError(error);
-      return error;
     }
   }
 
   private handleSyncError(error: unknown): void {
     if (isSyncFailure(error)) this.status.recordFailure();
-    if (hasStatus(error, 403)) void ignoreFailure(this.dependencies.session.reloadUser());
+    if (hasStatus(error, 403)) void this.reloadUser();
+  }
+
+  /** Reads the latest outcomes, because a live message can start a request during a longer sync. */
+  private hasSyncFailure(): boolean {
+    const resourceErrors = this.resources.listResourcesInUse().map((each) => each.getError());
+    return [...this.requestErrors.values(), ...resourceErrors].some(isSyncFailure);
   }
 
   private isExternalUser(): boolean {
