@@ -79,7 +79,7 @@ export async function storeSession(device: TestDevice, user: Me): Promise<void> 
   const sessionStorage = new SessionStorage(device.adapters);
   device.loginBrowser.user = user;
   accounts.users.set(user.id, user);
-  await sessionStorage.writeTokens(accounts.openSession(user.id));
+  await sessionStorage.writeNewSession(accounts.openSession(user.id));
   await sessionStorage.writeUser(user);
   await device.storage.setItem(CONFIG_STORAGE_KEY, JSON.stringify(config));
 }

@@ -8,7 +8,7 @@ import { ignoreFailure, readStoredValue } from "./stored-value";
 const ACCESS_TOKEN_KEY = "session.access-token";
 const REFRESH_TOKEN_KEY = "session.refresh-token";
 const USER_KEY = "session.user";
-const FORCED_LOGIN_KEY = "session.is-login-forced";
+const SIGNED_OUT_KEY = "session.has-signed-out";
 
 const userShape = z.object({
   id: z.string(),
@@ -23,6 +23,8 @@ export class SessionStorage {
 
   async readTokens(): Promise<TokenPair | null> {
     const { secureStore } = this.adapters;
+    // Tokens that a sign-out failed to erase must not sign their user in again.
+    if (await this.hasSignedOut()) return null;
     // Android cannot decrypt values that were restored from another phone's backup.
     const [accessToken, refreshToken] = await Promise.all([
       secureStore.getItem(ACCESS_TOKEN_KEY),
@@ -31,12 +33,18 @@ export class SessionStorage {
     return accessToken && refreshToken ? { accessToken, refreshToken } : null;
   }
 
-  async writeTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
-    const { secureStore } = this.adapters;
-    await Promise.allSettled([
-      secureStore.setItem(REFRESH_TOKEN_KEY, refreshToken),
-      secureStore.setItem(ACCESS_TOKEN_KEY, accessToken),
-    ]);
+  /** Starts with no profile, so that a restart never pairs `tokens` with another user's. */
+  async writeNewSession(tokens: TokenPair): Promise<void> {
+    await this.clearSession();
+    const writeSession = async (): Promise<void> => {
+      await this.writeTokens(tokens);
+      await this.adapters.storage.removeItem(SIGNED_OUT_KEY);
+    };
+    await ignoreFailure(writeSession());
+  }
+
+  writeRefreshedTokens(tokens: TokenPair): Promise<void> {
+    return ignoreFailure(this.writeTokens(tokens));
   }
 
   readUser(): Promise<Me | null> {
@@ -47,13 +55,14 @@ export class SessionStorage {
     return ignoreFailure(this.adapters.storage.setItem(USER_KEY, JSON.stringify(user)));
   }
 
-  async isLoginForced(): Promise<boolean> {
-    const storedText = this.adapters.storage.getItem(FORCED_LOGIN_KEY);
+  /** True from a sign-out until the next session is stored. An expiry is not a sign-out. */
+  async hasSignedOut(): Promise<boolean> {
+    const storedText = this.adapters.storage.getItem(SIGNED_OUT_KEY);
     return (await readStoredValue<boolean>(storedText, z.boolean())) ?? false;
   }
 
-  setLoginForced(isForced: boolean): Promise<void> {
-    return ignoreFailure(this.adapters.storage.setItem(FORCED_LOGIN_KEY, String(isForced)));
+  recordSignOut(): Promise<void> {
+    return ignoreFailure(this.adapters.storage.setItem(SIGNED_OUT_KEY, "true"));
   }
 
   async clearSession(): Promise<void> {
@@ -62,6 +71,14 @@ export class SessionStorage {
       secureStore.removeItem(REFRESH_TOKEN_KEY),
       secureStore.removeItem(ACCESS_TOKEN_KEY),
       storage.removeItem(USER_KEY),
+    ]);
+  }
+
+  private async writeTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
+    const { secureStore } = this.adapters;
+    await Promise.all([
+      secureStore.setItem(REFRESH_TOKEN_KEY, refreshToken),
+      secureStore.setItem(ACCESS_TOKEN_KEY, accessToken),
     ]);
   }
 }

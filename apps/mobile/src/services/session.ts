@@ -80,7 +80,8 @@ export class Session implements AuthorizedSender {
     this.store.setState({ status: "signingIn", signInIssue: null });
     try {
       const { login } = await this.config.getCurrentConfig();
-      const isLoginForced = await this.storage.isLoginForced();
+      // Otherwise the browser's cookie would sign the previous user in again.
+      const isLoginForced = await this.storage.hasSignedOut();
       const grant = await this.adapters.loginBrowser.requestAuthorization({
         ...login,
         isLoginForced,
@@ -90,9 +91,7 @@ export class Session implements AuthorizedSender {
         return;
       }
       const tokens = await exchangeGrant(this.http, grant);
-      // A restart at any point must not pair these tokens with another user's stored profile.
-      await this.storage.clearSession();
-      await Promise.all([this.storage.writeTokens(tokens), this.storage.setLoginForced(false)]);
+      await this.storage.writeNewSession(tokens);
       this.openAuthSession(tokens);
       await this.reloadUser();
     } catch (error) {
@@ -103,7 +102,7 @@ export class Session implements AuthorizedSender {
   /** Works offline: the tokens are erased here even if the server never hears of it. */
   async signOut(): Promise<void> {
     if (this.authSession) void ignoreFailure(this.authSession.revokeSession());
-    await Promise.all([this.storage.setLoginForced(true), this.leaveSession(SIGNED_OUT_STATE)]);
+    await Promise.all([this.storage.recordSignOut(), this.leaveSession(SIGNED_OUT_STATE)]);
   }
 
   async sendRequest<T>(request: ApiRequest, userId?: string): Promise<T> {
@@ -133,7 +132,7 @@ export class Session implements AuthorizedSender {
     this.closeAuthSession();
     const authSession = new AuthSession(this.http, tokens, {
       onRefresh: async (newTokens) => {
-        await this.storage.writeTokens(newTokens);
+        await this.storage.writeRefreshedTokens(newTokens);
         if (this.authSession !== authSession) return;
         this.store.setState({ accessToken: newTokens.accessToken });
       },
@@ -170,7 +169,7 @@ export class Session implements AuthorizedSender {
   private async refuseAccount(): Promise<void> {
     this.authSession?.endSession();
     this.store.setState({ ...SIGNED_OUT_STATE, status: "notAuthorised" });
-    await Promise.all([this.storage.setLoginForced(true), this.storage.clearSession()]);
+    await Promise.all([this.storage.recordSignOut(), this.storage.clearSession()]);
   }
 
   private leaveSession(state: SessionState): Promise<void> {
