@@ -20,6 +20,11 @@ export function useConnectionStatus(): ConnectionStatus {
   return phase === "updating" ? "updating" : "online";
 }
 
+/** Unlike the "offline" status, this is not affected by a request that has failed. */
+export function useIsDeviceConnected(): boolean {
+  return useStore(useServices().connectivity.store, (state) => state.isDeviceConnected);
+}
+
 export function useLastSyncAtMs(): number | null {
   return useStore(useServices().sync.store, (state) => state.lastSyncAtMs);
 }

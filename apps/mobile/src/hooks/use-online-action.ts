@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { ConfirmationRequest } from "../adapters/types";
 import { getErrorMessage } from "../constants/error-messages";
 import { playHaptic } from "../utils/haptics";
-import { useConnectionStatus } from "./use-connection";
+import { useIsDeviceConnected } from "./use-connection";
 import { useAdapters } from "./use-services";
 
 interface OnlineAction {
@@ -24,11 +24,11 @@ interface OnlineActionRunner {
 /** Runs a write that needs a confirmation and a connection, and is never queued in the outbox. */
 export function useOnlineAction(): OnlineActionRunner {
   const { dialogs } = useAdapters();
-  const isOffline = useConnectionStatus() === "offline";
+  const isDeviceConnected = useIsDeviceConnected();
   const [isRunning, setIsRunning] = useState(false);
 
   async function runAction(action: OnlineAction): Promise<boolean> {
-    if (isOffline) {
+    if (!isDeviceConnected) {
       await dialogs.showMessage("You are offline", action.offlineMessage);
       return false;
     }

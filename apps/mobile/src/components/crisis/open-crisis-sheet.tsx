@@ -4,7 +4,7 @@ import { Controller, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { useConfig } from "../../hooks/use-config";
-import { useConnectionStatus } from "../../hooks/use-connection";
+import { useIsDeviceConnected } from "../../hooks/use-connection";
 import { useOpenCrisisMutation } from "../../hooks/use-crisis";
 import { useOnlineAction } from "../../hooks/use-online-action";
 import { createCrisisSchema } from "../../schemas/crisis-form";
@@ -27,7 +27,7 @@ interface OpenCrisisSheetProps {
 /** Keeps the typed name while closed, so that a stray tap on the backdrop loses nothing. */
 export function OpenCrisisSheet({ crisisId, onClose }: OpenCrisisSheetProps): ReactElement {
   const { limits } = useConfig();
-  const isOffline = useConnectionStatus() === "offline";
+  const isOffline = !useIsDeviceConnected();
   const { mutateAsync: openCrisis } = useOpenCrisisMutation();
   const { runAction, isRunning } = useOnlineAction();
   const { control, handleSubmit } = useForm({

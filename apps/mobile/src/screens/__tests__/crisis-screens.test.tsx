@@ -144,6 +144,15 @@ describe("an open crisis", () => {
     expect(device.server.crises.list()).toMatchObject([{ status: "closed" }]);
   });
 
+  it("can be closed while another list fails to sync", async () => {
+    device.server.refuse("GET /alarms", 503, "service_unavailable");
+    await renderTab("Crisis", device, buildUser("supervisor"));
+
+    await pressControl("Close crisis");
+
+    expect(device.server.crises.get("crisis-1")?.status).toBe("closed");
+  });
+
   it("cannot be closed while offline", async () => {
     await renderTab("Crisis", device, buildUser("supervisor"));
     await setConnected(device, false);
