@@ -27,7 +27,8 @@ def translate_closed_transport(context: ExceptionContext) -> Exception | None:
     error = context.original_exception
     if not isinstance(error, RuntimeError):
         return None
-    context.is_disconnect = True
+    # SQLAlchemy documents this assignment; only the interface's empty __slots__ forbids it.
+    context.is_disconnect = True  # type: ignore[misc]
     return exc.InterfaceError(context.statement, None, error, connection_invalidated=True)
 
 

@@ -9,6 +9,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import FileResponse
 from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
+from starlette.types import Message, Receive
 
 from gantry.core.dependencies import get_database, get_settings
 from gantry.core.errors import ApiError, ErrorCode, build_validation_error, describe_errors
@@ -20,6 +21,7 @@ from gantry.media.storage import get_media_path
 
 MAX_FIELD_COUNT = 10
 MAX_FIELD_BYTES = 1024
+MIN_CHUNK_BYTES = 512 * 1024
 
 UPLOAD_RESPONSES = describe_repeat(UploadedMedia) | describe_errors(
     ErrorCode.ID_CONFLICT, ErrorCode.MEDIA_UNSUPPORTED, ErrorCode.VIDEO_TOO_LONG
@@ -66,9 +68,26 @@ def validate_form(form: FormData, fields_type: type[CentreMediaFields]) -> tuple
     return fields, file
 
 
+def merge_chunks(receive: Receive) -> Receive:
+    """The form parser hands each chunk to a thread. With the network's small chunks, that delays other requests."""
+
+    async def receive_merged_chunk() -> Message:
+        chunks: list[bytes] = []
+        size_bytes = 0
+        while (message := await receive())["type"] == "http.request":
+            chunks.append(message.get("body", b""))
+            size_bytes += len(chunks[-1])
+            if size_bytes >= MIN_CHUNK_BYTES or not message.get("more_body"):
+                return {**message, "body": b"".join(chunks)}
+        return message
+
+    return receive_merged_chunk
+
+
 async def receive_upload(
     request: Request, response: Response, *, fields_type: type[CentreMediaFields], uploader_id: str | None
 ) -> UploadedMedia:
+    request = Request(request.scope, merge_chunks(request.receive))
     async with request.form(max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=MAX_FIELD_BYTES) as form:
         fields, file = validate_form(form, fields_type)
         media, is_created = await store_media(

@@ -1,11 +1,14 @@
 import asyncio
 import os
+import random
 
+import httpx2
 import pytest
 from sqlalchemy import update
 
 from gantry.media.models import Media
 from tests.support.factories import create_id, post_media, report_event, upload_photo
+from tests.support.media_files import encode_video
 from tests.support.problems import get_problem
 
 MEBIBYTE = 1024 * 1024
@@ -13,6 +16,10 @@ MEBIBYTE = 1024 * 1024
 
 def count_files(directory):
     return sum(path.is_file() for path in directory.rglob("*"))
+
+
+def build_padding_box(size_bytes):
+    return size_bytes.to_bytes(4) + b"free" + random.Random(1).randbytes(size_bytes - 8)
 
 
 async def set_every_size(database, size_bytes):
@@ -34,6 +41,14 @@ async def test_files_and_directories_are_flushed_before_the_response(agent, medi
     await upload_photo(agent)
 
     assert flushed_inodes == {path.stat().st_ino for path in [media_directory, *media_directory.rglob("*")]}
+
+
+async def test_file_that_arrives_in_many_chunks_is_stored_whole(agent, server_url):
+    content = encode_video() + build_padding_box(3 * MEBIBYTE)
+    async with httpx2.AsyncClient(base_url=server_url, headers=agent.headers) as client:
+        media_id = (await post_media(client, content, kind="video")).json()["id"]
+
+    assert (await agent.get(f"/media/{media_id}")).content == content
 
 
 async def test_repeat_answers_200_with_the_stored_media(agent):
