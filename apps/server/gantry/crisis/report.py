@@ -4,10 +4,12 @@ import asyncio
 from base64 import b64encode
 from dataclasses import dataclass
 from datetime import timedelta
+from io import BytesIO
 from itertools import groupby
 from pathlib import Path
 
 import structlog
+from PIL import Image
 from sqlalchemy import select
 
 from gantry.core.database import Database
@@ -24,6 +26,8 @@ from gantry.settings import Settings
 
 # An entry that arrived later than this after it was written shows both times.
 LATE_RECEIPT_THRESHOLD = timedelta(minutes=2)
+# Twice the height on the page. The report goes by mail, so it must stay small with hundreds of photos.
+THUMBNAIL_SIZE_PIXELS = (480, 240)
 
 logger = structlog.get_logger()
 
@@ -65,13 +69,21 @@ def render_report(settings: Settings, crisis: Crisis, entries: list[RowValues]) 
     )
 
 
+def shrink_thumbnail(path: Path) -> bytes:
+    content = BytesIO()
+    with Image.open(path) as image:
+        image.thumbnail(THUMBNAIL_SIZE_PIXELS)
+        image.save(content, "JPEG")
+    return content.getvalue()
+
+
 def encode_thumbnails(media_directory: Path, entries: list[RowValues]) -> dict[str, str]:
     """Returns Base64 JPEGs by media id. A lost file is left out, and the report says so in its position."""
     thumbnails = {}
     for media in (media for entry in entries for media in entry["media"]):
         path = get_media_path(media_directory, media["storage_key"], MediaVariant.THUMBNAIL)
         try:
-            thumbnails[media["id"]] = b64encode(path.read_bytes()).decode()
+            thumbnails[media["id"]] = b64encode(shrink_thumbnail(path)).decode()
         except FileNotFoundError:
             logger.error("thumbnail_missing", media_id=media["id"], path=str(path))
     return thumbnails

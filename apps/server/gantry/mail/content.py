@@ -1,6 +1,7 @@
 """What each kind of mail says."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from functools import partial
 
 from sqlalchemy import select
 
@@ -15,6 +16,11 @@ from gantry.settings import Settings
 
 MAX_LISTED_ALERT_COUNT = 20
 MAX_SUBJECT_LENGTH = 150
+OPENED_TEXT = "Open the Crisis tab in Gantry to follow the crisis logbook and add entries."
+CLOSED_TEXT = "The crisis logbook is now read-only. You can still read it in Gantry, from Logbook."
+ACCESS_ENDED_TEXT = "Your access to the map and the crisis logbook has ended. Thank you for your help."
+REPORT_ATTACHED_TEXT = "The crisis logbook is now read-only. The attached crisis report holds the whole timeline."
+REPORT_REFUSED_TEXT = f"{CLOSED_TEXT} The mail server did not accept the crisis report as an attachment."
 
 
 @dataclass(frozen=True, slots=True)
@@ -23,18 +29,17 @@ class MailContent:
     text: str
     html: str
     report: CrisisReport | None = None
+    # What to send if the mail server refuses this mail, whose report can exceed its size limit.
+    fallback: "MailContent | None" = None
 
 
-def render_mail(
-    name: str, settings: Settings, *, subject: str, report: CrisisReport | None = None, **variables: object
-) -> MailContent:
+def render_mail(name: str, settings: Settings, *, subject: str, **variables: object) -> MailContent:
     if len(subject) > MAX_SUBJECT_LENGTH:
         subject = f"{subject[: MAX_SUBJECT_LENGTH - 1]}…"
     return MailContent(
         subject=subject,
         text=render_template(f"mail/{name}.txt", settings, **variables),
         html=render_template(f"mail/{name}.html", settings, subject=subject, **variables),
-        report=report,
     )
 
 
@@ -64,26 +69,23 @@ async def build_crisis_mail(
     """An external user gets only the name and the times, and a supervisor the report on closing."""
     async with database.open_reader() as connection:
         crisis = await require_crisis(connection, crisis_id)
-    has_report = is_closing and profile is Profile.SUPERVISOR
     heading = "Crisis closed" if is_closing else "Crisis opened"
-    return render_mail(
+    render_crisis_mail = partial(
+        render_mail,
         "crisis",
         settings,
         subject=f"{heading}: {crisis.name}",
-        report=await build_crisis_report(database, settings, crisis_id) if has_report else None,
         heading=heading,
         crisis=crisis,
         is_closing=is_closing,
         shows_user_names=profile is not Profile.EXTERNAL,
-        next_step=describe_next_step(is_closing=is_closing, profile=profile),
     )
-
-
-def describe_next_step(*, is_closing: bool, profile: Profile) -> str:
     if not is_closing:
-        return "Open the Crisis tab in Gantry to follow the crisis logbook and add entries."
-    if profile is Profile.EXTERNAL:
-        return "Your access to the map and the crisis logbook has ended. Thank you for your help."
-    if profile is Profile.SUPERVISOR:
-        return "The crisis logbook is now read-only. The attached crisis report holds the whole timeline."
-    return "The crisis logbook is now read-only. You can still read it in Gantry, from Logbook."
+        return render_crisis_mail(next_step=OPENED_TEXT)
+    if profile is not Profile.SUPERVISOR:
+        return render_crisis_mail(next_step=ACCESS_ENDED_TEXT if profile is Profile.EXTERNAL else CLOSED_TEXT)
+    return replace(
+        render_crisis_mail(next_step=REPORT_ATTACHED_TEXT),
+        report=await build_crisis_report(database, settings, crisis_id),
+        fallback=render_crisis_mail(next_step=REPORT_REFUSED_TEXT),
+    )

@@ -80,6 +80,8 @@ def send_mail(client: smtplib.SMTP, content: MailContent, *, sender: str, recipi
         raise MailRefusedError(f"{code} {reply!r}", is_permanent=code >= 500) from error
     except smtplib.SMTPResponseException as error:
         # A refused sender is a fault of the settings, so its mail is kept, unless a 552 says that it is too large.
-        is_about_mail = isinstance(error, smtplib.SMTPDataError) or error.smtp_code == 552
-        reason = f"{error.smtp_code} {error.smtp_error!r}"
-        raise MailRefusedError(reason, is_permanent=is_about_mail and error.smtp_code >= 500) from error
+        is_about_content = isinstance(error, smtplib.SMTPDataError) or error.smtp_code == 552
+        is_permanent = is_about_content and error.smtp_code >= 500
+        if not (is_permanent and content.fallback):
+            raise MailRefusedError(f"{error.smtp_code} {error.smtp_error!r}", is_permanent=is_permanent) from error
+        send_mail(client, content.fallback, sender=sender, recipient=recipient)

@@ -94,9 +94,9 @@ async def deliver_mail(database: Database, settings: MailSettings, client: smtpl
     if user is None:
         await update_notifications(database, mail, completed_at=get_current_time(), failure="No longer a recipient.")
         return
-    content = await build_content(database, settings, mail, user.profile)
-    # Postponed first, so that a mail on which the server hangs up is not the first of every later sweep.
+    # Postponed first, so that a mail that ends the sweep, as when the server hangs up on it, does not end every sweep.
     await update_notifications(database, mail, due_at=get_current_time() + RETRY_DELAY)
+    content = await build_content(database, settings, mail, user.profile)
     try:
         send_mail(client, content, sender=settings.mail_from, recipient=user.email)
     except MailRefusedError as error:

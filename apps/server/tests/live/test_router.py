@@ -6,7 +6,8 @@ import pytest
 from gantry.core.time import get_current_time
 from gantry.live import router
 from tests.support.environment import CENTRE_API_KEY
-from tests.support.sockets import connect_socket, open_live_socket, wait_for_close_code
+from tests.support.records import build_log_entry, store_items
+from tests.support.sockets import connect_socket, open_live_socket, receive_until, wait_for_close_code
 
 
 async def send_first_message(server_url, message):
@@ -58,6 +59,24 @@ async def test_deactivation_closes_the_socket(server_url, agent, centre):
         await centre.patch(f"/centre/users/{agent.user_id}", json={"active": False})
 
         assert await wait_for_close_code(socket) == 4401
+
+
+async def test_phone_that_stops_reading_is_dropped_and_delays_no_other(app, server_url, agent, centre):
+    subscribers = app.state.live_hub.subscribers
+    async with open_live_socket(server_url, agent.access_token, close_timeout=0) as slow_socket:
+        slow_socket.transport.pause_reading()
+        [slow_subscriber] = subscribers
+        async with open_live_socket(server_url, agent.access_token) as socket:
+            # The operating system's buffers take several megabytes before the server's queue starts to fill.
+            for _ in range(100):
+                entries = [build_log_entry(authorName="Control room", text="a" * 4000) for _ in range(100)]
+                await store_items(centre, "logbook", *entries)
+                assert len((await receive_until(socket, "logEntry.updated"))[-1]["items"]) == 100
+                if slow_subscriber.close_code.done():
+                    break
+        slow_socket.transport.abort()
+
+    assert slow_subscriber.close_code.result() == 1013
 
 
 async def test_token_expiry_closes_the_socket(server_url, agent, time_machine):

@@ -71,6 +71,14 @@ async def test_supervisor_gets_the_report_on_closing(receive_closing_mail):
     assert "Ramps closed." in report.get_content()
 
 
+async def test_supervisor_is_told_of_the_closing_when_the_report_is_too_large(receive_closing_mail, mail_server):
+    mail_server.max_message_bytes = 5000
+
+    message = await receive_closing_mail("supervisor")
+
+    assert "did not accept the crisis report" in read_body(message, "plain")
+
+
 @pytest.mark.parametrize("profile", ["onCall", "external"])
 async def test_other_profiles_get_no_report(receive_closing_mail, profile):
     assert list((await receive_closing_mail(profile)).iter_attachments()) == []

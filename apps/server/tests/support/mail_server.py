@@ -65,8 +65,12 @@ class SmtpHandler(socketserver.StreamRequestHandler):
             if not line:
                 return False
             lines.append(line.removeprefix(b"."))
-        self.server.messages.append(message_from_bytes(b"".join(lines), policy=policy.default))
-        self.send_reply("250 accepted")
+        content = b"".join(lines)
+        if len(content) > self.server.max_message_bytes:
+            self.send_reply("552 too large")
+        else:
+            self.server.messages.append(message_from_bytes(content, policy=policy.default))
+            self.send_reply("250 accepted")
         return True
 
 
@@ -80,6 +84,7 @@ class MailServer(socketserver.ThreadingTCPServer):
         self.tls_context = tls_context
         self.is_available = True
         self.replies_by_recipient = {}
+        self.max_message_bytes = 10_000_000
         self.messages = []
         self.logins = []
 

@@ -8,7 +8,7 @@ RECEIVE_TIMEOUT_SECONDS = 20
 
 
 def connect_socket(server_url, **options):
-    return connect(f"{server_url.replace('http', 'ws', 1)}/live", max_size=None, **options)
+    return connect(f"{server_url.replace('http', 'ws', 1)}/live", compression=None, max_size=None, **options)
 
 
 @asynccontextmanager
