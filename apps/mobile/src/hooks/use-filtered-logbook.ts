@@ -33,7 +33,7 @@ export function useFilteredLogbook(selection: LogbookSelection): FilteredLogbook
   const from = bounds?.from ?? (search === undefined ? undefined : getSearchStart(nowMs));
   const to = bounds?.to;
 
-  const list = useLogbook({ category, from, to, search: selection.search });
+  const list = useLogbook({ category, from, to, search });
   const allPendingEntries = usePendingLogEntries();
   const pendingEntries = useMemo(
     () => allPendingEntries.filter(createLogEntryMatcher({ category, from, to, search })),

@@ -7,12 +7,10 @@ import { createLogEntryMatcher } from "../utils/log-entry-matcher";
 import type { ListResult } from "./list-result";
 import { useCollectionList, type ListView } from "./use-collection-list";
 import { useDeleteEntry, type DeleteMutation } from "./use-entries";
-import { useSearchTerm } from "./use-search-term";
 
-/** Newest first. `search` is the text as it is being typed. */
+/** Newest first. */
 export function useLogbook(filters: LogbookFilters = {}): ListResult<LogEntry> {
-  const { category, from, to } = filters;
-  const search = useSearchTerm(filters.search);
+  const { category, from, to, search } = filters;
   const view = useMemo(
     () => buildView({ category, from, to, search }),
     [category, from, to, search],
