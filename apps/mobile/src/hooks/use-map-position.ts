@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import type { Coordinate } from "../adapters/types";
+import type { Coordinate, SettingsPage } from "../adapters/types";
 import { showToast } from "../components/shared/toast";
 import { APP_NAME } from "../constants/brand";
 import {
@@ -66,22 +66,24 @@ export function useMapPosition(camera: MapCamera | null, hasSelection: boolean):
   const canCentre = fix !== null && camera !== null;
   useEffect(() => handleFirstFix(), [canCentre]);
 
-  async function offerSettings(title: string, message: string): Promise<void> {
+  async function offerSettings(page: SettingsPage, title: string, message: string): Promise<void> {
     camera?.showBounds(mapRegion);
     const request = { title, message, confirmLabel: "Open Settings", cancelLabel: "Not now" };
-    if (await dialogs.requestConfirmation(request)) await dialogs.openSystemSettings();
+    if (await dialogs.requestConfirmation(request)) await dialogs.openSystemSettings(page);
   }
 
   async function showMyPosition(): Promise<void> {
     if (fix) return showRequestedFix(fix);
     if (permission === "denied") {
       return offerSettings(
+        "app",
         `${APP_NAME} can’t use your location`,
         "Allow location in Settings to see where you are on the map.",
       );
     }
     if (isUnavailable) {
       return offerSettings(
+        "location",
         "Location is turned off",
         "Turn on your phone’s location to see where you are on the map.",
       );

@@ -1,4 +1,4 @@
-import { Alert, Linking } from "react-native";
+import { Alert, Linking, Platform } from "react-native";
 
 import type { Dialogs } from "../types";
 
@@ -26,5 +26,9 @@ export const nativeDialogs: Dialogs = {
         onDismiss: resolve,
       });
     }),
-  openSystemSettings: () => Linking.openSettings(),
+  // iOS lets an app open only its own page.
+  openSystemSettings: (page) =>
+    page === "location" && Platform.OS === "android"
+      ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : Linking.openSettings(),
 };

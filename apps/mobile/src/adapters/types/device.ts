@@ -35,11 +35,14 @@ export interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
+/** "app", the default, has the app's permissions. "location" has the phone's location switch. */
+export type SettingsPage = "app" | "location";
+
 export interface Dialogs {
   /** Resolves to false when the dialog is cancelled or dismissed. */
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
   showMessage(title: string, message: string): Promise<void>;
-  openSystemSettings(): Promise<void>;
+  openSystemSettings(page?: SettingsPage): Promise<void>;
 }
 
 export interface AuthorizationRequest {

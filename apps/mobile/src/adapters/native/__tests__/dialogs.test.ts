@@ -1,8 +1,10 @@
-import { Alert } from "react-native";
+import { Alert, Linking, Platform } from "react-native";
 
 import { nativeDialogs } from "../dialogs";
 
 const REQUEST = { title: "Delete?", message: "", confirmLabel: "Delete", cancelLabel: "Keep" };
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ["Delete", true],
@@ -23,4 +25,13 @@ it("resolves to false when Android's back button dismisses the dialog", async ()
     .mockImplementation((_title, _message, _buttons, options) => options.onDismiss());
 
   expect(await nativeDialogs.requestConfirmation(REQUEST)).toBe(false);
+});
+
+it("opens the page with the location switch on Android", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const sendIntent = jest.spyOn(Linking, "sendIntent").mockResolvedValue();
+
+  await nativeDialogs.openSystemSettings("location");
+
+  expect(sendIntent).toHaveBeenCalledWith("android.settings.LOCATION_SOURCE_SETTINGS");
 });

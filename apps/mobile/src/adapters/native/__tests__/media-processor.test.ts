@@ -15,12 +15,13 @@ jest.mock("react-native-compressor", () => ({
 function mockDecodedImage(width, height) {
   const saveAsync = jest.fn(async () => ({ uri: "file:///out.jpg" }));
   const resize = jest.fn();
+  const release = jest.fn();
   ImageManipulator.manipulate.mockReturnValue({
     resize,
-    release: jest.fn(),
-    renderAsync: async () => ({ width, height, saveAsync, release: jest.fn() }),
+    release,
+    renderAsync: async () => ({ width, height, saveAsync, release }),
   });
-  return { resize, saveAsync };
+  return { release, resize, saveAsync };
 }
 
 it.each([
@@ -41,6 +42,14 @@ it("re-encodes a small photo as JPEG, because a .jpg name can hold HEIC bytes", 
   await nativeMediaProcessor.compressPhoto("file:///in.jpg", 1920);
 
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
+});
+
+it("releases both decoded images and both contexts that hold them", async () => {
+  const { release } = mockDecodedImage(8064, 6048);
+
+  await nativeMediaProcessor.compressPhoto("file:///in.jpg", 1920);
+
+  expect(release).toHaveBeenCalledTimes(4);
 });
 
 it("compresses video to 1280 px", async () => {
