@@ -9,6 +9,7 @@ import type {
   TrafficLevel,
 } from "../api/types";
 import type { IconName } from "../components/shared/icon";
+import type { PendingState } from "../hooks/use-pending";
 import type { Tone } from "../theme";
 
 interface TonedLabel {
@@ -22,6 +23,21 @@ export const EVENT_STATUSES: Record<EventStatus, TonedLabel> = {
   inProgress: { label: "In progress", tone: "blue" },
   closed: { label: "Closed", tone: "gray" },
 };
+
+export const PENDING_STATES: Record<PendingState, TonedLabel & { icon: IconName }> = {
+  queued: { label: "Pending", tone: "gray", icon: "schedule" },
+  failed: { label: "Failed", tone: "red", icon: "error-outline" },
+};
+
+export interface EventState {
+  status: EventStatus;
+  pending?: PendingState;
+}
+
+/** An event that is still in the outbox shows that in place of its status. */
+export function getEventStateLabel({ status, pending }: EventState): TonedLabel {
+  return pending ? PENDING_STATES[pending] : EVENT_STATUSES[status];
+}
 
 export const EVENT_KINDS: Record<EventKind, TonedLabel & { pluralLabel: string }> = {
   incident: { label: "Incident", pluralLabel: "Incidents", tone: "orange" },

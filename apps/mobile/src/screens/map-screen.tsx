@@ -60,6 +60,7 @@ export function MapScreen({ navigation }: TabScreenProps<"Map">) {
 
   function reportHere(): void {
     const mapCentre = getBoundsCentre(camera?.viewport.bounds ?? mapRegion);
+    closeOverlays();
     navigation.navigate("Compose", { target: { type: "event" }, mapCentre });
   }
 

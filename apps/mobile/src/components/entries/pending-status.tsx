@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PENDING_STATES } from "../../constants/labels";
 import type { PendingState } from "../../hooks/use-pending";
 import { spacing } from "../../theme";
-import { PendingBadge } from "../shared/pending-badge";
+import { Badge } from "../shared/badge";
 import { InlineAction } from "./inline-action";
 
 /** Marks an unsent comment or entry, and leads to the outbox, where it is retried or deleted. */
@@ -13,7 +14,7 @@ export function PendingStatus({ state }: { state: PendingState }): ReactElement 
 
   return (
     <View style={styles.row}>
-      <PendingBadge state={state} />
+      <Badge {...PENDING_STATES[state]} />
       <View>
         <InlineAction label="View in outbox" onPress={() => navigation.navigate("Outbox")} />
       </View>

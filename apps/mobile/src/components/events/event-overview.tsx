@@ -14,7 +14,6 @@ import { Card } from "../shared/card";
 import { Divider } from "../shared/divider";
 import { EventStatusBadge } from "../shared/event-status-badge";
 import { IconTile } from "../shared/icon-tile";
-import { PendingBadge } from "../shared/pending-badge";
 import { SplitRow } from "../shared/split-row";
 import { EventFacts } from "./event-facts";
 
@@ -37,18 +36,14 @@ export function EventOverview({ event }: { event: WithPending<TrafficEvent> }): 
         <IconTile icon={icon} tone={tone} size={48} />
         <SplitRow style={styles.summary}>
           <View style={styles.names}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText role="heading" variant="largeHeading">
               {event.title}
             </AppText>
             <AppText variant="subtitle" color="textSecondary">
               {subtitle}
             </AppText>
           </View>
-          {event.pending ? (
-            <PendingBadge state={event.pending} />
-          ) : (
-            <EventStatusBadge status={event.status} />
-          )}
+          <EventStatusBadge event={event} />
         </SplitRow>
       </View>
       {event.description !== "" && (
@@ -67,5 +62,4 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   summary: { flex: 1, alignItems: "flex-start", rowGap: spacing.sm },
   names: { flexShrink: 1, gap: 2 },
-  title: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
 });

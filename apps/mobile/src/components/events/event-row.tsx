@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TrafficEvent } from "../../api/types";
-import { EVENT_KINDS, EVENT_STATUSES } from "../../constants/labels";
+import { EVENT_KINDS, getEventStateLabel } from "../../constants/labels";
 import { useConnectionStatus } from "../../hooks/use-connection";
 import { useEventLook } from "../../hooks/use-event-look";
 import type { WithPending } from "../../hooks/use-pending";
@@ -17,14 +17,8 @@ import { Card, CARD_PADDING } from "../shared/card";
 import { EventStatusBadge } from "../shared/event-status-badge";
 import { Icon, type IconName } from "../shared/icon";
 import { IconTile } from "../shared/icon-tile";
-import { PendingBadge } from "../shared/pending-badge";
 
 const COUNTS_WIDTH = 88;
-
-const UNSENT_STATUSES = {
-  queued: { label: "Pending", tone: "gray" },
-  failed: { label: "Failed", tone: "red" },
-} as const;
 
 interface EventRowProps {
   event: WithPending<TrafficEvent>;
@@ -50,7 +44,7 @@ export const EventRow = memo(function EventRow({ event, onPress }: EventRowProps
   // Offline, "3 min" would make a cached row pass for current.
   const formatUpdateTime = useConnectionStatus() === "offline" ? formatDateTime : formatAge;
   const { icon, tone } = useEventLook()(event);
-  const status = event.pending ? UNSENT_STATUSES[event.pending] : EVENT_STATUSES[event.status];
+  const status = getEventStateLabel(event);
   const updateTime = formatUpdateTime(event.updatedAt, nowMs);
   // Voice control needs the visible words in their order.
   const spokenLabel = buildSpokenLabel([
@@ -81,11 +75,7 @@ export const EventRow = memo(function EventRow({ event, onPress }: EventRowProps
               {event.locationLabel}
             </AppText>
             <View style={styles.footer}>
-              {event.pending ? (
-                <PendingBadge state={event.pending} />
-              ) : (
-                <EventStatusBadge status={event.status} />
-              )}
+              <EventStatusBadge event={event} />
             </View>
           </View>
         </View>

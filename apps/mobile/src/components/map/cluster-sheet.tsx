@@ -6,9 +6,9 @@ import { formatCount } from "../../utils/format-count";
 import type { MapPin } from "../../utils/map/pin-clusters";
 import { AppSheet } from "../shared/app-sheet";
 import { AppText } from "../shared/app-text";
+import { EventStatusBadge } from "../shared/event-status-badge";
 import { IconTile } from "../shared/icon-tile";
 import { Touchable } from "../shared/touchable";
-import { PinStatusBadge } from "./pin-status-badge";
 import { describePin } from "./use-pin-markers";
 
 interface ClusterSheetProps {
@@ -43,7 +43,7 @@ export function ClusterSheet({ pins, onSelect, onClose }: ClusterSheetProps) {
               {pin.title}
             </AppText>
             <View style={styles.details}>
-              <PinStatusBadge pin={pin} />
+              <EventStatusBadge event={pin} />
               <AppText
                 variant="caption"
                 color="textSecondary"

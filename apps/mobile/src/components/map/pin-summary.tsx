@@ -9,14 +9,15 @@ import { usePendingEvents } from "../../hooks/use-pending";
 import { useServerNow } from "../../hooks/use-server-time";
 import { usePermission } from "../../hooks/use-session";
 import { spacing } from "../../theme";
+import { describeDistance } from "../../utils/distance-label";
 import { formatTimeAgo } from "../../utils/format-time";
-import { formatDistance, getDistanceMetres } from "../../utils/geo";
+import { getDistanceMetres } from "../../utils/geo";
 import type { MapPin } from "../../utils/map/pin-clusters";
 import { AppText } from "../shared/app-text";
 import { Button } from "../shared/button";
+import { EventStatusBadge } from "../shared/event-status-badge";
 import { IconButton } from "../shared/icon-button";
 import { IconTile } from "../shared/icon-tile";
-import { PinStatusBadge } from "./pin-status-badge";
 
 interface PinSummaryProps {
   pin: MapPin;
@@ -33,7 +34,9 @@ export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
   const storedEvent = useEvent(pin.id, { isEnabled: canReadEvents && !pin.pending }).item;
   const pendingEvent = usePendingEvents().find(({ id }) => id === pin.id);
   const description = (storedEvent ?? pendingEvent)?.description;
-  const distance = userPosition && formatDistance(getDistanceMetres(userPosition, pin));
+  const distanceMetres = userPosition && getDistanceMetres(userPosition, pin);
+  // Text is cut only for those who can read the rest in the detail.
+  const maxLineCount = canReadEvents ? 2 : undefined;
   useAnnouncement(`Summary of ${pin.title}`);
 
   return (
@@ -41,11 +44,12 @@ export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} size={48} />
         <View style={styles.titles}>
-          <AppText variant="title" role="heading" numberOfLines={canReadEvents ? 2 : undefined}>
+          <AppText variant="largeHeading" role="heading" numberOfLines={maxLineCount}>
             {pin.title}
           </AppText>
-          <AppText variant="subtitle" color="textSecondary">
-            {distance ? `${pin.locationLabel} · ${distance} away` : pin.locationLabel}
+          <AppText variant="subtitle" color="textSecondary" numberOfLines={maxLineCount}>
+            {pin.locationLabel}
+            {distanceMetres !== null && ` · ${describeDistance(distanceMetres)}`}
           </AppText>
         </View>
         <IconButton
@@ -57,7 +61,7 @@ export function PinSummary({ pin, userPosition, onClose }: PinSummaryProps) {
         />
       </View>
       <View style={styles.status}>
-        <PinStatusBadge pin={pin} />
+        <EventStatusBadge event={pin} />
         <AppText variant="caption" color="textSecondary">
           {pin.pending ? "Written" : "Updated"} {formatTimeAgo(pin.updatedAt, nowMs)}
         </AppText>

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import type { MapMarker } from "../../adapters/types";
-import { EVENT_STATUSES } from "../../constants/labels";
+import { getEventStateLabel } from "../../constants/labels";
 import { isWithinTolerance } from "../../utils/map/join-paths";
 import {
   createPinIndex,
@@ -17,11 +17,8 @@ import {
   SELECTED_PIN_FRAME_SIZE,
 } from "./event-pin-view";
 
-const PENDING_LABELS = { queued: "Pending", failed: "Failed to send" };
-
 export function describePin(pin: MapPin): string {
-  const state = pin.pending ? PENDING_LABELS[pin.pending] : EVENT_STATUSES[pin.status].label;
-  return `${pin.title}, ${pin.locationLabel}, ${state}`;
+  return `${pin.title}, ${pin.locationLabel}, ${getEventStateLabel(pin).label}`;
 }
 
 function createPinMarker(pin: MapPin, isSelected: boolean, onPress: () => void): MapMarker {

@@ -1,21 +1,16 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../theme";
 
-interface ChipRowProps {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Spans the screen's width and pads itself, so that chips scroll to the screen's edge. */
-export function ChipRow({ children, style }: ChipRowProps) {
+export function ChipRow({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.row, style]}
+      style={styles.row}
       contentContainerStyle={styles.content}
     >
       {children}

@@ -1,7 +1,6 @@
-import type { EventStatus } from "../../api/types";
-import { EVENT_STATUSES } from "../../constants/labels";
+import { getEventStateLabel, type EventState } from "../../constants/labels";
 import { Badge } from "./badge";
 
-export function EventStatusBadge({ status }: { status: EventStatus }) {
-  return <Badge {...EVENT_STATUSES[status]} hasDot />;
+export function EventStatusBadge({ event }: { event: EventState }) {
+  return <Badge {...getEventStateLabel(event)} hasDot={!event.pending} />;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/use-announcement";
 import { radius, spacing, TOUCH_TARGET, useTheme, type Tone } from "../../theme";
@@ -14,7 +14,6 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
   /** Square corners, for a notice that spans a card or the screen. */
   isFlush?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Notice({
@@ -23,13 +22,12 @@ export function Notice({
   icon = tone === "red" ? "error" : "info",
   action,
   isFlush = false,
-  style,
 }: NoticeProps) {
   const backgroundColor = useTheme().tones[tone].fill;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.notice, !isFlush && styles.rounded, { backgroundColor }, style]}>
+    <View style={[styles.notice, !isFlush && styles.rounded, { backgroundColor }]}>
       <Icon name={icon} size={18} color={tone} />
       <AppText variant="label" color={tone} style={styles.message}>
         {message}

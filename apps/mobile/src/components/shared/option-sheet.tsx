@@ -5,13 +5,12 @@ import { createThemedStyles, radius, spacing } from "../../theme";
 import { playHaptic } from "../../utils/haptics";
 import { AppSheet } from "./app-sheet";
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
 export interface Option<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
 }
 
 interface OptionSheetProps<Value> {
@@ -58,7 +57,6 @@ export function OptionSheet<Value>({
               onPress={() => selectOption(option)}
               style={[styles.option, isSelected && styles.selected]}
             >
-              {option.icon && <Icon name={option.icon} size={22} color={color} />}
               <AppText
                 variant={isSelected ? "bodyStrong" : "body"}
                 color={color}

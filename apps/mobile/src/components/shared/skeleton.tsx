@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import type { DimensionValue, StyleProp, ViewStyle } from "react-native";
+import type { DimensionValue } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,16 +15,10 @@ interface SkeletonProps {
   width?: DimensionValue;
   height: number;
   borderRadius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A pulsing placeholder. Reanimated stops the pulse when the phone asks for reduced motion. */
-export function Skeleton({
-  width = "100%",
-  height,
-  borderRadius = radius.sm,
-  style,
-}: SkeletonProps) {
+export function Skeleton({ width = "100%", height, borderRadius = radius.sm }: SkeletonProps) {
   const backgroundColor = useTheme().colors.border;
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -33,7 +27,5 @@ export function Skeleton({
     opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
-  return (
-    <Animated.View style={[{ width, height, borderRadius, backgroundColor }, pulseStyle, style]} />
-  );
+  return <Animated.View style={[{ width, height, borderRadius, backgroundColor }, pulseStyle]} />;
 }

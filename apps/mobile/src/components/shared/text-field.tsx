@@ -13,7 +13,7 @@ import {
 import { AppText } from "./app-text";
 import { CARD_PADDING } from "./card";
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, "onFocus"> {
   label: string;
   /** Screen readers still read a hidden label. */
   isLabelHidden?: boolean;
@@ -29,7 +29,6 @@ export function TextField({
   error,
   hint,
   style,
-  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
@@ -50,10 +49,7 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

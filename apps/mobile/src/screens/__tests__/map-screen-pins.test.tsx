@@ -124,6 +124,14 @@ describe("clusters", () => {
 });
 
 describe("summary", () => {
+  it("says here for an event at the user's position", async () => {
+    await renderMapWith({ ...ACCIDENT, lat: 41.885, lng: -87.645 });
+
+    await pressControl(ACCIDENT_PIN);
+
+    expect(screen.getByText("Kennedy Expy · here")).toBeOnTheScreen();
+  });
+
   it("gives the pressed event's location, distance and description", async () => {
     await renderMapWith(ACCIDENT);
 

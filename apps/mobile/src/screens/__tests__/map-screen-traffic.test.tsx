@@ -142,6 +142,16 @@ describe("missing traffic", () => {
 });
 
 describe("legend", () => {
+  it("is closed after a report, so that it does not cover the new pin", async () => {
+    await renderApp();
+    await pressControl(/^Legend/);
+
+    await pressControl("Report here");
+    await pressControl("Close");
+
+    expect(screen.queryByLabelText("Legend")).toBeNull();
+  });
+
   it("names each level and kind of pin once opened", async () => {
     await renderApp();
 

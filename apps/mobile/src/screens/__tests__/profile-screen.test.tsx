@@ -28,6 +28,15 @@ describe("sync", () => {
     expect(screen.getByLabelText("Outbox: Empty")).toBeOnTheScreen();
   });
 
+  it("says why it cannot sync offline", async () => {
+    const { device } = await renderProfile();
+    await act(async () => device.network.setConnected(false));
+
+    await pressControl(/^Last sync/);
+
+    expect(screen.getByText(/^No connection\./)).toBeOnTheScreen();
+  });
+
   it("shows that live updates stop offline", async () => {
     const { device } = await renderProfile();
 
