@@ -5,8 +5,6 @@ import { buildUser } from "./factories";
 import type { RenderOptions } from "./render-with-services";
 import { advanceTime, createTestDevice, storeSession } from "./test-device";
 
-export { renderHookWithServices, renderWithServices } from "./render-with-services";
-
 /**
  * Renders the whole app once it has synced. `user` signed in during an earlier run, which left no
  * cache, so faults that a test sets beforehand meet an empty device.

@@ -36,3 +36,8 @@ export async function renderHookWithServices<TResult, TProps>(
   await advanceTime();
   return { ...view, device, services };
 }
+
+/** The ids in the result of a list hook, in order. */
+export function listIds({ items }: { items: { id: string }[] }): string[] {
+  return items.map(({ id }) => id);
+}

@@ -13,7 +13,7 @@ export interface CategorisedEvent {
   category?: string | null;
 }
 
-export interface EventLook {
+interface EventLook {
   icon: IconName;
   tone: Tone;
 }

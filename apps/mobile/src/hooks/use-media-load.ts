@@ -3,10 +3,8 @@ import { useMemo, useState } from "react";
 
 import type { MediaItem } from "../types/media-item";
 import { useConnectionStatus } from "./use-connection";
-import { useMediaSource } from "./use-media-source";
+import { useMediaSource, type MediaVariant } from "./use-media-source";
 import { useAdapters } from "./use-services";
-
-type MediaVariant = "thumbnail" | "original";
 
 interface LoadableSource {
   uri: string;
@@ -41,7 +39,6 @@ function useMediaItemSource(item: MediaItem, variant: MediaVariant): LoadableSou
     queryFn: fileName
       ? async () => ((await files.getSizeBytes(fileName)) === null ? null : files.getUri(fileName))
       : skipToken,
-    networkMode: "always",
     gcTime: 0,
   });
   const localSource = useMemo(() => (localUri ? { uri: localUri } : null), [localUri]);

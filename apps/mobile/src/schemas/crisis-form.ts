@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { countCodePoints } from "./compose-form";
 
-export interface CrisisFormValues {
+interface CrisisFormValues {
   name: string;
 }
 

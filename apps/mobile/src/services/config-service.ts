@@ -4,7 +4,8 @@ import { z } from "zod";
 import type { KeyValueStorage } from "../adapters/types";
 import type { HttpClient } from "../api/http-client";
 import type { Config } from "../api/types";
-import { ignoreFailure, readStoredValue } from "./stored-value";
+import { ignoreFailure } from "../utils/ignore-failure";
+import { readStoredValue } from "./stored-value";
 
 export const CONFIG_QUERY_KEY = ["config"];
 export const CONFIG_STORAGE_KEY = "config";

@@ -3,13 +3,13 @@ import { QueryClient } from "@tanstack/react-query";
 import type { Adapters, Unsubscribe } from "../adapters/types";
 import { Api } from "../api/endpoints";
 import { HttpClient } from "../api/http-client";
+import { ignoreFailure } from "../utils/ignore-failure";
 import { ConfigService } from "./config-service";
 import { Connectivity } from "./connectivity";
 import { createDrafts, type Drafts } from "./drafts";
 import { createOutbox, type Outbox } from "./outbox/outbox";
 import { ServerClock } from "./server-clock";
 import { Session } from "./session";
-import { ignoreFailure } from "./stored-value";
 import { createSubmissionStorage } from "./submission-storage";
 import { SyncService } from "./sync/sync-service";
 

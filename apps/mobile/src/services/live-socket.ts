@@ -1,7 +1,7 @@
 import type { Adapters } from "../adapters/types";
 import type { LiveMessage } from "../api/types";
+import { ignoreFailure } from "../utils/ignore-failure";
 import type { Session } from "./session";
-import { ignoreFailure } from "./stored-value";
 
 /** The server sends a heartbeat every 15 s, so this allows for one that is lost. */
 const SILENCE_TIMEOUT_MS = 35_000;

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import type { KeyValueStorage } from "../adapters/types";
-import { ignoreFailure, readStoredValue } from "./stored-value";
+import { ignoreFailure } from "../utils/ignore-failure";
+import { readStoredValue } from "./stored-value";
 
 const STORAGE_KEY = "server-clock";
 

@@ -3,7 +3,8 @@ import { z } from "zod";
 import type { Adapters } from "../adapters/types";
 import type { TokenPair } from "../api/auth-session";
 import type { Me } from "../api/types";
-import { ignoreFailure, readStoredValue } from "./stored-value";
+import { ignoreFailure } from "../utils/ignore-failure";
+import { readStoredValue } from "./stored-value";
 
 const ACCESS_TOKEN_KEY = "session.access-token";
 const REFRESH_TOKEN_KEY = "session.refresh-token";

@@ -7,10 +7,10 @@ import type { AuthorizedSender } from "../api/endpoints";
 import { ApiError, hasStatus, isApiError, isServerError, isUnreachableError } from "../api/errors";
 import type { ApiRequest, HttpClient } from "../api/http-client";
 import type { Me, Permission } from "../api/types";
+import { ignoreFailure } from "../utils/ignore-failure";
 import { coalesceCalls } from "../utils/scheduling";
 import type { ConfigService } from "./config-service";
 import { SessionStorage } from "./session-storage";
-import { ignoreFailure } from "./stored-value";
 
 type SessionStatus = "restoring" | "signedOut" | "signingIn" | "notAuthorised" | "signedIn";
 type SignInIssue = "cancelled" | "failed" | "unreachable" | "expired";

@@ -1,5 +1,7 @@
 import * as Haptics from "expo-haptics";
 
+import { ignoreFailure } from "./ignore-failure";
+
 const HAPTIC_PLAYERS = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -10,5 +12,5 @@ const HAPTIC_PLAYERS = {
 
 export function playHaptic(kind: keyof typeof HAPTIC_PLAYERS): void {
   // A phone without a vibration motor rejects the call, which must not fail the user's action.
-  HAPTIC_PLAYERS[kind]().catch(() => undefined);
+  void ignoreFailure(HAPTIC_PLAYERS[kind]());
 }

@@ -1,3 +1,5 @@
+import { ignoreFailure } from "./ignore-failure";
+
 /**
  * Runs `task` one call at a time. Calls made during a run share a single later run, so each caller
  * gets the result of a run that started after its call.
@@ -51,5 +53,16 @@ export class Throttle {
     if (this.timer !== null) clearTimeout(this.timer);
     this.timer = null;
     this.isRunPending = false;
+  }
+}
+
+/** Runs tasks one at a time, in call order. A task that rejects does not stop the later ones. */
+export class TaskQueue {
+  private lastTask: Promise<void> = Promise.resolve();
+
+  enqueueTask<T>(task: () => Promise<T>): Promise<T> {
+    const result = this.lastTask.then(task);
+    this.lastTask = ignoreFailure(result);
+    return result;
   }
 }

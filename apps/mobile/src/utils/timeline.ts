@@ -5,7 +5,7 @@ interface TimedEntry {
   createdAt: string;
 }
 
-export type TimelineRow<T> =
+type TimelineRow<T> =
   { type: "day"; key: string; time: string } | { type: "entry"; key: string; entry: T };
 
 /** Sorts by the time of writing. Unsent entries carry fewer decimals, so strings are not compared. */

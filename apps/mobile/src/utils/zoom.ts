@@ -1,6 +1,6 @@
 const MAX_SCALE = 5;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -11,7 +11,7 @@ export interface Size {
 }
 
 /** A scale about the viewport's centre, followed by a translation of `x` and `y` points. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -7,8 +7,8 @@ import {
   buildTrafficFeature,
   buildUser,
 } from "../../../test/factories";
-import { queueReport } from "../../../test/queue-report";
-import { renderHookWithServices } from "../../../test/render-with-services";
+import { listIds, renderHookWithServices } from "../../../test/render-with-services";
+import { listOutboxItems, submitDraft } from "../../../test/submissions";
 import { advanceTime, createTestDevice, startServices } from "../../../test/test-device";
 import { defineComments } from "../../services/sync/collections";
 import { useActiveAlarmCounts, useAlarms } from "../use-alarms";
@@ -19,7 +19,6 @@ import { useTrafficSegments } from "../use-traffic";
 const ALARMS_KEY = "cache.alarms.user-fieldAgent";
 
 const buildMany = (count, buildRow) => Array.from({ length: count }, (_, index) => buildRow(index));
-const listIds = ({ items }) => items.map(({ id }) => id);
 
 /** Runs the app until it has synced and written its caches, then ends its process. */
 async function runAppOnce(device, actOnServices = async () => undefined) {
@@ -114,14 +113,14 @@ describe("a corrupt cache", () => {
     device.server.events.put(buildEvent({ id: "event-1" }));
     await runAppOnce(device, async (services) => {
       device.network.setConnected(false);
-      await queueReport(services, "report-1");
+      await submitDraft(device, services, { text: "Queued report" });
     });
     device.storage.values.set(ALARMS_KEY, "not JSON");
 
     const { result, services } = await restartWith(device, () => useEvents());
 
     expect(listIds(result.current)).toEqual(["event-1"]);
-    expect(listIds(services.outbox.store.getState())).toEqual(["report-1"]);
+    expect(listOutboxItems(services)).toMatchObject([{ payload: { text: "Queued report" } }]);
   });
 });
 
@@ -138,12 +137,12 @@ describe("Android's storage limits", () => {
     const device = createFloodedDevice();
     await runAppOnce(device, async (services) => {
       device.network.setConnected(false);
-      await queueReport(services, "report-1");
+      await submitDraft(device, services, { text: "Queued report" });
     });
 
     const { result, services } = await restartWith(device, () => useTrafficSegments());
 
-    expect(listIds(services.outbox.store.getState())).toEqual(["report-1"]);
+    expect(listOutboxItems(services)).toMatchObject([{ payload: { text: "Queued report" } }]);
     expect(result.current.segments).toHaveLength(10_000);
   });
 

@@ -1,14 +1,12 @@
 import { act } from "@testing-library/react-native";
 
 import { buildAlarm, buildEvent, buildLogEntry, getTimeMinutesAgo } from "../../../test/factories";
-import { renderHookWithServices } from "../../../test/render-with-services";
+import { listIds, renderHookWithServices } from "../../../test/render-with-services";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
 import { useAlarms, useEquipmentSummary } from "../use-alarms";
 import { useConnectionStatus } from "../use-connection";
 import { useEvents } from "../use-events";
 import { useLogbook } from "../use-logbook";
-
-const listIds = ({ items }) => items.map(({ id }) => id);
 
 /** Entry `n` was written `n` minutes ago. */
 function createDeviceWithLogbook(entryCount) {

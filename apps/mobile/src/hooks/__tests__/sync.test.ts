@@ -8,7 +8,7 @@ import {
   buildEvent,
   getTimeMinutesAgo,
 } from "../../../test/factories";
-import { renderHookWithServices } from "../../../test/render-with-services";
+import { listIds, renderHookWithServices } from "../../../test/render-with-services";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
 import { useActiveAlarmCounts, useAlarms } from "../use-alarms";
 import { useAlert, useAlertBadgeCount, useAlerts, useNewCriticalAlerts } from "../use-alerts";
@@ -17,7 +17,6 @@ import { useOpenCrisis } from "../use-crisis";
 import { useEvent, useEventPins, useEvents } from "../use-events";
 
 const buildAlarms = (count) => Array.from({ length: count }, () => buildAlarm());
-const listIds = ({ items }) => items.map(({ id }) => id);
 
 async function whileOffline(device, changeServer) {
   act(() => device.network.setConnected(false));

@@ -8,8 +8,8 @@ import {
   getTimeMinutesAgo,
   NOW_MS,
 } from "../../../test/factories";
-import { queueReport } from "../../../test/queue-report";
 import { renderHookWithServices } from "../../../test/render-with-services";
+import { submitDraft } from "../../../test/submissions";
 import { advanceTime, createTestDevice, startServices } from "../../../test/test-device";
 import { useAlarms } from "../use-alarms";
 import { useCentreSilence, useConnectionStatus, useLastSyncAtMs } from "../use-connection";
@@ -122,10 +122,9 @@ describe("behind a captive portal", () => {
   });
 
   it("keeps a report in the outbox", async () => {
-    const { services } = await restartWithFault(useConnectionStatus, answerWithPortal);
+    const { device, services } = await restartWithFault(useConnectionStatus, answerWithPortal);
 
-    await queueReport(services, "report-1");
-    await advanceTime();
+    await submitDraft(device, services);
 
     expect(services.outbox.store.getState().items).toMatchObject([{ state: "queued" }]);
   });

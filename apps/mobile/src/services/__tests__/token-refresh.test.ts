@@ -1,5 +1,5 @@
 import { buildUser } from "../../../test/factories";
-import { queueReport } from "../../../test/queue-report";
+import { submitDraft } from "../../../test/submissions";
 import { advanceTime, createTestDevice, signInAs, startServices } from "../../../test/test-device";
 
 const AGENT = buildUser("fieldAgent");
@@ -13,16 +13,16 @@ async function startWithExpiredToken() {
 }
 
 it("refreshes once when the lists and the outbox get 401 together, and replays them all", async () => {
-  const { server, services } = await startWithExpiredToken();
+  const { device, server, services } = await startWithExpiredToken();
   server.delay("POST /auth/refresh", 1_000);
 
   void services.sync.syncAll();
-  await queueReport(services, "report-1");
+  const draft = await submitDraft(device, services);
   await advanceTime(1_000);
 
   expect(server.listRequests("POST /auth/refresh")).toHaveLength(1);
   expect(services.sync.store.getState().phase).toBe("current");
-  expect(server.events.list().map(({ id }) => id)).toEqual(["report-1"]);
+  expect(server.events.list().map(({ id }) => id)).toEqual([draft.id]);
   expect(services.outbox.store.getState().items).toEqual([]);
 });
 
@@ -108,10 +108,10 @@ it("refuses a call for a user who is not the one signed in", async () => {
 it("keeps the outbox through an expiry, and sends it after the next sign-in", async () => {
   const { device, server, services } = await startWithExpiredToken();
   server.accounts.revokeSessions();
-  await queueReport(services, "report-1");
+  const draft = await submitDraft(device, services);
   await advanceTime();
 
   await signInAs(device, services, AGENT);
 
-  expect(server.events.list().map(({ id }) => id)).toEqual(["report-1"]);
+  expect(server.events.list().map(({ id }) => id)).toEqual([draft.id]);
 });

@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
 
 import type { Adapters } from "../../adapters/types";
-import { ignoreFailure } from "../stored-value";
+import { ignoreFailure } from "../../utils/ignore-failure";
+import { TaskQueue } from "../../utils/scheduling";
 
 const KEY_PREFIX = "cache.";
 const THREAD_KEY_PREFIX = `${KEY_PREFIX}thread.`;
@@ -27,7 +28,7 @@ export async function eraseImageCache(): Promise<void> {
 
 /** Cached server data. Operations run in order, so no earlier write can outlast an erase. */
 export class CacheStorage {
-  private lastOperation: Promise<void> = Promise.resolve();
+  private readonly operations = new TaskQueue();
   /** Bytes by key, least recently written first. Null until the stored threads are measured. */
   private threadSizes: Map<string, number> | null = null;
 
@@ -63,7 +64,7 @@ export class CacheStorage {
   }
 
   private eraseKeys(prefix: string): Promise<void> {
-    const erasure = this.queueOperation(async () => {
+    const erasure = this.operations.enqueueTask(async () => {
       this.threadSizes = null;
       const keys = await this.listKeys(prefix);
       await Promise.all(keys.map((key) => this.adapters.storage.removeItem(key)));
@@ -82,16 +83,10 @@ export class CacheStorage {
 
   private queueEntryOperations(entry: CacheEntry): CacheEntry {
     return {
-      readText: () => this.queueOperation(() => entry.readText()),
-      writeText: (text) => ignoreFailure(this.queueOperation(() => entry.writeText(text))),
-      removeText: () => ignoreFailure(this.queueOperation(() => entry.removeText())),
+      readText: () => this.operations.enqueueTask(() => entry.readText()),
+      writeText: (text) => ignoreFailure(this.operations.enqueueTask(() => entry.writeText(text))),
+      removeText: () => ignoreFailure(this.operations.enqueueTask(() => entry.removeText())),
     };
-  }
-
-  private queueOperation<T>(operation: () => Promise<T>): Promise<T> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = ignoreFailure(result);
-    return result;
   }
 
   private async writeThread(key: string, text: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { coalesceCalls, Throttle } from "../scheduling";
+import { coalesceCalls, TaskQueue, Throttle } from "../scheduling";
 
 describe("coalesceCalls", () => {
   it("answers all calls made during a run with one later run", async () => {
@@ -41,5 +41,26 @@ describe("Throttle", () => {
     jest.advanceTimersByTime(1_000);
 
     expect(task).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe("TaskQueue", () => {
+  it("starts a task only after the previous one has ended", async () => {
+    jest.useFakeTimers();
+    const queue = new TaskQueue();
+    const secondTask = jest.fn();
+
+    void queue.enqueueTask(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
+    void queue.enqueueTask(secondTask);
+    await jest.advanceTimersByTimeAsync(999);
+
+    expect(secondTask).not.toHaveBeenCalled();
+  });
+
+  it("runs a task after one that has rejected", async () => {
+    const queue = new TaskQueue();
+    queue.enqueueTask(() => Promise.reject(new Error("Disk full"))).catch(() => undefined);
+
+    await expect(queue.enqueueTask(async () => "done")).resolves.toBe("done");
   });
 });

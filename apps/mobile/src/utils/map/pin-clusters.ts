@@ -12,7 +12,7 @@ const MIN_SEPARABLE_METRES = 60;
 const EXPANSION_MARGIN_FRACTION = 0.5;
 
 export type MapPin = EventPin & { pending?: "queued" | "failed" };
-export type PinIndex = Supercluster<{ pin: MapPin }>;
+type PinIndex = Supercluster<{ pin: MapPin }>;
 
 /** One pin, or several that would overlap. */
 export interface PinCluster extends Coordinate {
