@@ -9,6 +9,7 @@ import {
   buildUser,
 } from "../../../test/factories";
 import { renderHookWithServices } from "../../../test/render-with-services";
+import { listAttachmentFiles, listOutboxItems, submitDraft } from "../../../test/submissions";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
 import {
   useCloseCrisisMutation,
@@ -108,6 +109,21 @@ describe("an external user", () => {
     const entries = services.queryClient.getQueryData(["crisis-entries", "crisis-1", "window"]);
     expect(entries.data.rows).toEqual([]);
     expect(listStoredText(device)).not.toContain("Restricted");
+  });
+
+  it("keeps an unsent entry and its photo after closing", async () => {
+    const { device, services } = await renderDuringCrisis();
+    device.server.drop("POST /media");
+    const target = { type: "crisisEntry", crisisId: "crisis-1" };
+    const userId = buildUser("external").id;
+    await submitDraft(device, services, { target, userId, text: "Pumps sent", media: ["photo"] });
+
+    device.server.crises.put(CLOSED_CRISIS);
+    await advanceTime(5_000);
+
+    expect(listOutboxItems(services)).toMatchObject([{ payload: { text: "Pumps sent" } }]);
+    expect(listStoredText(device)).toContain("Pumps sent");
+    expect(listAttachmentFiles(device)).toHaveLength(1);
   });
 
   it("does not store their own entry when its retry is acknowledged after closing", async () => {
