@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -28,6 +29,7 @@ export function MediaPage({
   onZoomChange,
 }: MediaPageProps): ReactElement {
   const { VideoPlayer } = useAdapters();
+  const isScreenFocused = useIsFocused();
   const { source, status, onLoad, onError, retry } = useMediaLoad(item, "original");
   const [photoSize, setPhotoSize] = useState(viewport);
 
@@ -66,7 +68,7 @@ export function MediaPage({
         <VideoPlayer
           uri={source.uri}
           headers={source.headers}
-          isActive={isActive}
+          isActive={isActive && isScreenFocused}
           accessibilityLabel={label}
           onLoad={onLoad}
           onError={onError}

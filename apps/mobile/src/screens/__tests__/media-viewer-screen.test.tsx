@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
-import { buildEvent, buildMedia } from "../../../test/factories";
+import { buildAlert, buildEvent, buildMedia } from "../../../test/factories";
 import { pressControl } from "../../../test/navigation";
 import { renderEventDetail, setConnected } from "../../../test/record-screens";
 import { advanceTime, createTestDevice, type TestDevice } from "../../../test/test-device";
@@ -115,6 +115,15 @@ describe("a video", () => {
 
   it("pauses when another item is shown", async () => {
     await pressControl("Photo 1 of 2", "tab");
+
+    expect(queryPlayer()?.props.isActive).toBe(false);
+  });
+
+  it("pauses while a critical alert's screen covers it", async () => {
+    device.server.alerts.put(buildAlert({ severity: "critical" }));
+    await advanceTime(1_000);
+
+    await pressControl(/^New critical alert/);
 
     expect(queryPlayer()?.props.isActive).toBe(false);
   });
