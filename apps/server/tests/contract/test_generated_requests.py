@@ -15,6 +15,7 @@ from tests.support.factories import (
     report_event,
     upload_photo,
 )
+from tests.support.login_service import NONCE
 from tests.support.media_files import encode_photo, encode_video
 from tests.support.operations import OPERATIONS
 from tests.support.strategies import SchemaStrategies
@@ -31,6 +32,7 @@ KNOWN_VALUES = {
     **{name: [RECORD_ID] for name in ("id", "ids", "itemId", "eventId", "crisisId", "mediaIds")},
     "category": ["accident", "operations", "situation"],
     "cursor": FORGED_CURSORS,
+    "nonce": [NONCE],
 }
 NAMES_WITH_INPUT = [
     name
