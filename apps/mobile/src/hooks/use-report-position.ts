@@ -34,11 +34,21 @@ export function useReportPosition(
   isEnabled: boolean,
 ): GpsState {
   const positionState = usePosition({ isEnabled });
-  const { permission, fix, requestPermission } = positionState;
+  const { fix, requestPermission } = positionState;
+  const [hasPrompted, setHasPrompted] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
+  // Android reads a first refusal as undetermined again, which must not repeat the prompt.
+  const permission =
+    hasPrompted && positionState.permission === "undetermined"
+      ? "denied"
+      : positionState.permission;
 
   useEffect(() => {
-    if (permission === "undetermined") requestPermission().catch(() => setHasTimedOut(true));
+    if (permission !== "undetermined") return;
+    requestPermission().then(
+      () => setHasPrompted(true),
+      () => setHasTimedOut(true),
+    );
   }, [permission, requestPermission]);
 
   // The wait starts after the permission prompt, which the user may take a while to read.
@@ -56,5 +66,5 @@ export function useReportPosition(
     clearErrors("position");
   }, [fix, getValues, setValue, clearErrors]);
 
-  return { fix, problem: getGpsProblem(positionState, hasTimedOut) };
+  return { fix, problem: getGpsProblem({ ...positionState, permission }, hasTimedOut) };
 }

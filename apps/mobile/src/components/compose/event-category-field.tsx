@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { EventCategory, EventKind } from "../../api/types";
 import { EVENT_KINDS } from "../../constants/labels";
@@ -17,6 +17,9 @@ import { FieldError } from "./field-error";
 
 const KINDS: EventKind[] = ["incident", "measure"];
 const KIND_OPTIONS = KINDS.map((kind) => ({ value: kind, label: EVENT_KINDS[kind].label }));
+
+/** Above this, a label such as "Breakdown" would break mid-word in a third of the width. */
+const THREE_COLUMN_MAX_FONT_SCALE = 1.2;
 
 interface EventCategoryFieldProps {
   kind: EventKind;
@@ -63,6 +66,7 @@ interface CategoryTileProps {
 
 function CategoryTile({ category, isSelected, onSelect }: CategoryTileProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > THREE_COLUMN_MAX_FONT_SCALE;
   const getEventLook = useEventLook();
   const { icon, tone } = getEventLook({ kind: category.kind, category: category.id });
 
@@ -72,7 +76,7 @@ function CategoryTile({ category, isSelected, onSelect }: CategoryTileProps): Re
   }
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasLargeText && styles.wideCell]}>
       <Touchable
         role="radio"
         aria-label={category.label}
@@ -98,6 +102,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   field: { gap: spacing.sm + 2 },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { width: "33.33%", padding: spacing.xs },
+  wideCell: { width: "50%" },
   tile: {
     flexGrow: 1,
     alignItems: "center",

@@ -7,7 +7,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText variant="label" color="red" aria-live="polite">
+    <AppText variant="label" color="red">
       {message}
     </AppText>
   );

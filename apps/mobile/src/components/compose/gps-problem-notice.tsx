@@ -27,7 +27,8 @@ export function GpsProblemNotice({ gps }: { gps: GpsState }): ReactElement | nul
   if (!gps.problem) return null;
 
   const isFixedInSettings = gps.problem === "denied" || gps.problem === "unavailable";
-  const openSettings = { label: "Settings", onPress: () => void dialogs.openSystemSettings() };
+  const page = gps.problem === "unavailable" ? "location" : "app";
+  const openSettings = { label: "Settings", onPress: () => void dialogs.openSystemSettings(page) };
   return (
     <Notice
       isFlush

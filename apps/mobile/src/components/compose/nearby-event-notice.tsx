@@ -5,9 +5,8 @@ import type { Coordinate } from "../../adapters/types";
 import { useEvents } from "../../hooks/use-events";
 import { mergePending, usePendingEvents } from "../../hooks/use-pending";
 import { useServerNow } from "../../hooks/use-server-time";
-import { SAME_SPOT_METRES } from "../../services/location";
+import { describeDistance } from "../../utils/distance-label";
 import { formatClockTime, formatDate, getDayKey } from "../../utils/format-time";
-import { formatDistance } from "../../utils/geo";
 import { findNearbyEvent } from "../../utils/nearby-event";
 import { Notice } from "../shared/notice";
 
@@ -32,9 +31,7 @@ export function NearbyEventNotice({
   if (!nearby) return null;
 
   const { id, title, createdAt } = nearby.event;
-  const { distanceMetres } = nearby;
-  const where =
-    distanceMetres < SAME_SPOT_METRES ? "here" : `${formatDistance(distanceMetres)} away`;
+  const where = describeDistance(nearby.distanceMetres);
   const isToday = getDayKey(createdAt) === getDayKey(nowMs);
   const when = isToday ? `at ${formatClockTime(createdAt)}` : `on ${formatDate(createdAt, nowMs)}`;
   return (

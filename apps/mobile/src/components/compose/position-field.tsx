@@ -136,7 +136,7 @@ function MissingPosition({
         ) : (
           <IconTile icon="add-location-alt" tone="blue" />
         )}
-        <View aria-live="polite" style={styles.text}>
+        <View style={styles.text}>
           <AppText variant="bodyStrong">
             {isLocating ? "Finding your position…" : "Pin required"}
           </AppText>

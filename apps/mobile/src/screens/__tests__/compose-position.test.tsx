@@ -117,6 +117,17 @@ describe("without a good fix", () => {
     expect(screen.getByText("Location is turned off on this phone.")).toBeOnTheScreen();
   });
 
+  it("does not repeat the prompt after Android's first refusal", async () => {
+    const device = createDeviceWithLocation({ permission: "undetermined" });
+    const prompt = jest.spyOn(device.location, "requestPermission").mockResolvedValue("denied");
+    await openFormFromEvents(device);
+
+    act(() => device.setAppState("active"));
+    await advanceTime();
+
+    expect(prompt).toHaveBeenCalledTimes(1);
+  });
+
   it("takes an accurate fix that comes after the timeout", async () => {
     const device = createDeviceWithLocation({ fix: null });
     await openFormFromEvents(device);

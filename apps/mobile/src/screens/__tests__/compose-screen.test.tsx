@@ -228,3 +228,11 @@ describe("an entry", () => {
     expect(screen.getByLabelText("Entry")).toHaveDisplayValue("Pump 2 has stopped");
   });
 });
+
+it("lays the categories out in two columns with 200% text", async () => {
+  // React Native's Jest preset reports a font scale of 2.
+  await openReportForm();
+
+  const [, firstCell] = screen.getByLabelText("Category").findAllByType("View");
+  expect(firstCell).toHaveStyle({ width: "50%" });
+});
