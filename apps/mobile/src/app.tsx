@@ -10,8 +10,8 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement {
   const services = useMemo(() => createServices(adapters), [adapters]);
 
   useEffect(() => {
-    void services.start();
-    return () => services.stop();
+    void services.startAll();
+    return () => services.stopAll();
   }, [services]);
 
   return (

@@ -5,7 +5,7 @@ import type { Attachment, SubmissionTarget } from "../src/schemas/submission";
 import type { Services } from "../src/services/create-services";
 import { getAttachmentFileName } from "../src/services/submission-storage";
 import { buildUser } from "./factories";
-import { advanceTime, createTestDevice, startServices, type TestDevice } from "./test-device";
+import { advanceTime, type TestDevice } from "./test-device";
 
 const FILE_SIZES_BYTES = { photo: 200_000, video: 45_000_000 };
 
@@ -60,18 +60,6 @@ export async function submitDraft(
   await services.outbox.submitDraft(draft);
   await advanceTime();
   return draft;
-}
-
-/** Starts the services of a signed-in field agent. */
-export async function startSignedIn(): Promise<{ device: TestDevice; services: Services }> {
-  const device = createTestDevice();
-  return { device, services: await startServices(device, { user: buildUser() }) };
-}
-
-/** Kills the app's process and starts it again. */
-export function restartServices(device: TestDevice, services: Services): Promise<Services> {
-  services.stop();
-  return startServices(device);
 }
 
 export function listOutboxItems(services: Services) {

@@ -7,7 +7,7 @@ import type { Me } from "../src/api/types";
 import { CONFIG_STORAGE_KEY } from "../src/services/config-service";
 import { createServices, type Services } from "../src/services/create-services";
 import { SessionStorage } from "../src/services/session-storage";
-import { NOW_MS } from "./factories";
+import { buildUser, NOW_MS } from "./factories";
 import { FakeDialogs, FakeLocation, FakeLoginBrowser, FakeNetwork } from "./fake-device-parts";
 import { FakeMapView } from "./fake-map-view";
 import { FakeMediaPicker, FakeMediaProcessor } from "./fake-media";
@@ -91,9 +91,21 @@ export async function startServices(
 ): Promise<Services> {
   if (user) await storeSession(device, user);
   const services = createServices(device.adapters);
-  await services.start();
+  await services.startAll();
   await advanceTime();
   return services;
+}
+
+/** Starts the services of a signed-in field agent. */
+export async function startSignedIn(): Promise<{ device: TestDevice; services: Services }> {
+  const device = createTestDevice();
+  return { device, services: await startServices(device, { user: buildUser() }) };
+}
+
+/** Kills the app's process and starts it again. */
+export function restartServices(device: TestDevice, services: Services): Promise<Services> {
+  services.stopAll();
+  return startServices(device);
 }
 
 /** Signs in through the fake login browser. Null is an account without a profile. */

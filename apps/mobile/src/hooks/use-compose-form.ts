@@ -3,8 +3,8 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 
 import type { Coordinate } from "../adapters/types";
 import { showToast } from "../components/shared/toast";
-import { SUBMISSION_LABELS } from "../constants/submission-labels";
 import { APP_NAME } from "../constants/brand";
+import { SUBMISSION_LABELS } from "../constants/submission-labels";
 import { createComposeSchema } from "../schemas/compose-form";
 import type { Draft, DraftValues } from "../schemas/draft";
 import { playHaptic } from "../utils/haptics";

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
 
 import type { Draft, DraftValues } from "../schemas/draft";
+import { ignoreFailure } from "../utils/ignore-failure";
 import { useServices } from "./use-services";
 
 export interface DraftAutosave {
@@ -24,7 +25,7 @@ export function useDraftAutosave(
     [drafts, draft, getValues],
   );
   // The values are still in the form, and both Send and Keep draft report a storage failure.
-  const saveSilently = useCallback(() => saveDraft().catch(() => undefined), [saveDraft]);
+  const saveSilently = useCallback(() => ignoreFailure(saveDraft()), [saveDraft]);
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: saveSilently }),

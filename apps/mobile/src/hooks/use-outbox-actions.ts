@@ -1,9 +1,8 @@
-import { useStore } from "zustand";
-
 import { showToast } from "../components/shared/toast";
 import { SUBMISSION_LABELS } from "../constants/submission-labels";
 import type { OutboxAttachment, OutboxItem } from "../schemas/outbox-item";
 import { findUnsentParent } from "../stores/outbox-store";
+import { useIsDeviceConnected } from "./use-connection";
 import { useDiscardConfirmation } from "./use-discard-confirmation";
 import { useServices } from "./use-services";
 
@@ -11,10 +10,6 @@ interface OutboxActions {
   retryItems: (items: OutboxItem[]) => void;
   sendWithoutAttachment: (item: OutboxItem, attachment: OutboxAttachment) => Promise<void>;
   deleteItem: (item: OutboxItem) => Promise<void>;
-}
-
-export function useIsDeviceConnected(): boolean {
-  return useStore(useServices().connectivity.store, (state) => state.isDeviceConnected);
 }
 
 export function useOutboxActions(): OutboxActions {

@@ -6,11 +6,11 @@ import { HttpClient } from "../api/http-client";
 import { ignoreFailure } from "../utils/ignore-failure";
 import { ConfigService } from "./config-service";
 import { Connectivity } from "./connectivity";
-import { createDrafts, type Drafts } from "./drafts";
-import { createOutbox, type Outbox } from "./outbox/outbox";
+import { Drafts } from "./drafts";
+import { Outbox } from "./outbox/outbox";
 import { ServerClock } from "./server-clock";
 import { Session } from "./session";
-import { createSubmissionStorage } from "./submission-storage";
+import { SubmissionStorage } from "./submission-storage";
 import { SyncService } from "./sync/sync-service";
 
 export interface Services {
@@ -25,12 +25,12 @@ export interface Services {
   session: Session;
   sync: SyncService;
   /** Restores what is stored on the device, then connects. Resolves without waiting for a sync. */
-  start(): Promise<void>;
+  startAll(): Promise<void>;
   /** Ends every timer and subscription, and leaves storage as it is. */
-  stop(): void;
+  stopAll(): void;
 }
 
-/** Builds everything that the app shares. Nothing runs until `start` is called. */
+/** Builds everything that the app shares. Nothing runs until `startAll` is called. */
 export function createServices(adapters: Adapters): Services {
   const queryClient = createQueryClient();
   const serverClock = new ServerClock(adapters.storage);
@@ -47,9 +47,9 @@ export function createServices(adapters: Adapters): Services {
   const api = new Api(session);
   const core = { adapters, api, config, connectivity, queryClient, serverClock, session };
   const sync = new SyncService(core);
-  const submissionStorage = createSubmissionStorage(adapters.storage, adapters.files);
-  const drafts = createDrafts(submissionStorage, adapters.mediaPicker);
-  const outbox = createOutbox({ ...core, sync, submissionStorage, files: adapters.files });
+  const submissionStorage = new SubmissionStorage(adapters);
+  const drafts = new Drafts(submissionStorage, adapters.mediaPicker);
+  const outbox = new Outbox(submissionStorage, { ...core, sync, files: adapters.files });
 
   let unsubscribeFromResume: Unsubscribe | null = null;
 
@@ -57,25 +57,30 @@ export function createServices(adapters: Adapters): Services {
     void ignoreFailure(config.reloadConfig());
   }
 
-  async function start(): Promise<void> {
+  async function startAll(): Promise<void> {
     connectivity.startMonitoring();
     unsubscribeFromResume = connectivity.subscribeToResume(reloadConfig);
     sync.startSync();
-    await Promise.all([serverClock.restoreOffset(), config.restoreConfig(), outbox.start()]);
+    await Promise.all([
+      serverClock.restoreOffset(),
+      config.restoreConfig(),
+      ignoreFailure(submissionStorage.removeLeftovers()),
+      outbox.startSending(),
+    ]);
     reloadConfig();
     await session.restoreSession();
   }
 
-  function stop(): void {
+  function stopAll(): void {
     unsubscribeFromResume?.();
-    outbox.stop();
+    outbox.stopSending();
     sync.stopSync();
     session.closeAuthSession();
     connectivity.stopMonitoring();
     queryClient.clear();
   }
 
-  return { ...core, drafts, outbox, sync, start, stop };
+  return { ...core, drafts, outbox, sync, startAll, stopAll };
 }
 
 function createQueryClient(): QueryClient {

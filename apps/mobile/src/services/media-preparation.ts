@@ -6,7 +6,7 @@ import type { Attachment } from "../schemas/submission";
 import type { MediaItem } from "../types/media-item";
 import { getAttachmentFileName } from "./submission-storage";
 
-export type MediaRefusal =
+type MediaRefusal =
   | { reason: "tooLong"; durationSec: number }
   | { reason: "tooLarge"; sizeBytes: number }
   | { reason: "unreadable" | "storageFull" };

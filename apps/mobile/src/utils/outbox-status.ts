@@ -8,7 +8,7 @@ import { formatClockTime } from "./format-time";
 
 const COUNTDOWN_LIMIT_SEC = 60;
 
-export interface OutboxContext {
+interface OutboxContext {
   isDeviceConnected: boolean;
   isWaitingForReport: boolean;
   nowMs: number;

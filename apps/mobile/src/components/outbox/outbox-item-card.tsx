@@ -2,7 +2,8 @@ import { type ComponentProps, memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useUploadProgress } from "../../hooks/use-outbox";
-import { useIsDeviceConnected, useOutboxActions } from "../../hooks/use-outbox-actions";
+import { useIsDeviceConnected } from "../../hooks/use-connection";
+import { useOutboxActions } from "../../hooks/use-outbox-actions";
 import { useServerNow } from "../../hooks/use-server-time";
 import type { OutboxItem } from "../../schemas/outbox-item";
 import { spacing } from "../../theme";

@@ -25,7 +25,7 @@ async function runAppOnce(device, actOnServices = async () => undefined) {
   const services = await startServices(device, { user: buildUser() });
   await actOnServices(services);
   await advanceTime(5_000);
-  services.stop();
+  services.stopAll();
   device.server.requests.length = 0;
 }
 

@@ -84,6 +84,21 @@ describe("paging", () => {
     expect(listIds(result.current).indexOf("entry-0")).toBe(250);
   });
 
+  it("leaves no gap after a flood has evicted rows from the window", async () => {
+    const device = createDeviceWithLogbook(350);
+    const { result } = await renderHookWithServices(() => useLogbook(), { device });
+    await loadMore(result);
+    const createdAt = getTimeMinutesAgo(-1);
+
+    device.server.logEntries.put(
+      ...Array.from({ length: 2_000 }, () => buildLogEntry({ createdAt })),
+    );
+    await advanceTime();
+
+    expect(result.current.items).toHaveLength(1_000);
+    expect(listIds(result.current)).not.toContain("entry-0");
+  });
+
   it("adds older alarms below the rows that are already listed", async () => {
     const device = createTestDevice();
     device.server.alarms.put(

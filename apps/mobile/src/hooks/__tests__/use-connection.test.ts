@@ -20,7 +20,7 @@ const MINUTE_MS = 60_000;
 
 async function restartWithFault(useHook, addFault, device = createTestDevice()) {
   device.server.alarms.put(buildAlarm({ id: "cached" }));
-  (await startServices(device, { user: buildUser() })).stop();
+  (await startServices(device, { user: buildUser() })).stopAll();
   addFault(device.server);
   return renderHookWithServices(useHook, { device, user: null });
 }

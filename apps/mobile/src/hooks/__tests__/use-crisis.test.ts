@@ -167,7 +167,7 @@ describe("staff", () => {
   it("can read the open crisis's logbook offline without having opened it", async () => {
     const device = createCityDevice();
     device.server.crises.put(OPEN_CRISIS);
-    (await renderHookWithServices(() => null, { device })).services.stop();
+    (await renderHookWithServices(() => null, { device })).services.stopAll();
     device.network.setConnected(false);
 
     const useEntries = () => useCrisisEntries("crisis-1");

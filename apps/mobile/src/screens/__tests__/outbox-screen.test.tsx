@@ -31,7 +31,7 @@ async function queueItem(device: TestDevice, options: DraftOptions): Promise<Dra
   device.network.setConnected(false);
   const services = await startServices(device, { user: buildUser() });
   const draft = await submitDraft(device, services, options);
-  services.stop();
+  services.stopAll();
   device.network.setConnected(true);
   return draft;
 }
@@ -279,7 +279,7 @@ describe("a draft", () => {
     const device = createTestDevice();
     const services = await startServices(device);
     await services.drafts.saveDraft(buildDraft(device, options));
-    services.stop();
+    services.stopAll();
     await openOutbox(device);
   }
 

@@ -1,11 +1,6 @@
 import { buildUser } from "../../../test/factories";
-import {
-  buildDraft,
-  listAttachmentFiles,
-  listSubmissionKeys,
-  restartServices,
-  startSignedIn,
-} from "../../../test/submissions";
+import { buildDraft, listAttachmentFiles, listSubmissionKeys } from "../../../test/submissions";
+import { restartServices, startSignedIn } from "../../../test/test-device";
 
 const USER_ID = buildUser().id;
 

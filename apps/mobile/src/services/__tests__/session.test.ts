@@ -33,6 +33,15 @@ describe("sign-in", () => {
     expect([...device.storage.values.values()].join()).not.toMatch(/access-1|refresh-1/);
   });
 
+  it("succeeds when the secure store cannot be written", async () => {
+    const { device, services, getState } = await startApp();
+    jest.spyOn(device.secureStore, "setItem").mockRejectedValue(new Error("Keystore error"));
+
+    await signInAs(device, services, AGENT);
+
+    expect(getState().status).toBe("signedIn");
+  });
+
   it("loads no data for an account without a profile", async () => {
     const { device, services, getState } = await startApp();
 
@@ -85,7 +94,7 @@ describe("restart", () => {
   it("restores the session without a network", async () => {
     const { device, services } = await startApp();
     await signInAs(device, services, AGENT);
-    services.stop();
+    services.stopAll();
     device.network.setConnected(false);
 
     const { session } = await startServices(device);
@@ -95,7 +104,7 @@ describe("restart", () => {
 
   it("loads the profile again if the stored one is corrupt", async () => {
     const { device, services } = await startApp(AGENT);
-    services.stop();
+    services.stopAll();
     device.storage.values.set("session.user", '{"id": 7');
 
     const { session } = await startServices(device);
@@ -105,8 +114,47 @@ describe("restart", () => {
 
   it("starts signed out if the secure store cannot be read", async () => {
     const { device, services } = await startApp(AGENT);
-    services.stop();
+    services.stopAll();
     jest.spyOn(device.secureStore, "getItem").mockRejectedValue(new Error("Could not decrypt"));
+
+    const { session } = await startServices(device);
+
+    expect(session.store.getState().status).toBe("signedOut");
+  });
+
+  it.each(["getItem", "getAllKeys", "setItem", "removeItem"])(
+    "restores the session when the storage's %s fails",
+    async (method) => {
+      const { device, services } = await startApp(AGENT);
+      services.stopAll();
+      jest.spyOn(device.storage, method).mockRejectedValue(new Error("Disk I/O error"));
+
+      const { session } = await startServices(device);
+
+      expect(session.store.getState().status).toBe("signedIn");
+    },
+  );
+
+  it("stays signed out after a sign-out that could not erase the tokens", async () => {
+    const { device, services } = await startApp(AGENT);
+    jest.spyOn(device.secureStore, "removeItem").mockRejectedValue(new Error("Keystore error"));
+    device.server.drop("DELETE /auth/session");
+    await services.session.signOut();
+    services.stopAll();
+
+    const { session } = await startServices(device);
+
+    expect(session.store.getState().status).toBe("signedOut");
+  });
+
+  it("does not use the previous user's tokens when the next user's could not be stored", async () => {
+    const { device, services } = await startApp(AGENT);
+    jest.spyOn(device.secureStore, "removeItem").mockRejectedValue(new Error("Keystore error"));
+    jest.spyOn(device.secureStore, "setItem").mockRejectedValue(new Error("Keystore error"));
+    device.server.drop("DELETE /auth/session");
+    await services.session.signOut();
+    await signInAs(device, services, buildUser("onCall"));
+    services.stopAll();
 
     const { session } = await startServices(device);
 
@@ -115,7 +163,7 @@ describe("restart", () => {
 
   it("erases caches that an interrupted sign-out left behind", async () => {
     const { device, services } = await startApp(AGENT);
-    services.stop();
+    services.stopAll();
     device.secureStore.values.clear();
 
     await startServices(device);

@@ -67,7 +67,7 @@ it.each([
 it("uses the rotated tokens after a restart", async () => {
   const { device, server, services } = await startWithExpiredToken();
   await services.api.getFeedStatus();
-  services.stop();
+  services.stopAll();
 
   await startServices(device);
 

@@ -6,10 +6,9 @@ import {
   listOutboxItems,
   listSubmissionKeys,
   listUploadedKinds,
-  startSignedIn,
   submitDraft,
 } from "../../../../test/submissions";
-import { advanceTime } from "../../../../test/test-device";
+import { advanceTime, startSignedIn } from "../../../../test/test-device";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

@@ -5,11 +5,14 @@ import {
   listOutboxItems,
   listSubmissionKeys,
   listUploadedKinds,
-  restartServices,
-  startSignedIn,
   submitDraft,
 } from "../../../../test/submissions";
-import { advanceTime, signInAs } from "../../../../test/test-device";
+import {
+  advanceTime,
+  restartServices,
+  signInAs,
+  startSignedIn,
+} from "../../../../test/test-device";
 
 const USER_ID = buildUser().id;
 
@@ -52,7 +55,7 @@ describe("after a restart", () => {
     device.server.delay("POST /media", 20_000);
     await submitDraft(device, services, { media: ["video"] });
 
-    services.stop();
+    services.stopAll();
     device.network.setConnected(false);
     const restarted = await restartServices(device, services);
 
@@ -80,6 +83,20 @@ describe("after a restart", () => {
     expect(listOutboxItems(restarted)).toMatchObject([
       { state: "failed", lastError: { code: "permission_denied" } },
     ]);
+  });
+
+  it("sends the stored items once a storage failure has passed", async () => {
+    const { device, services } = await startSignedIn();
+    device.server.drop("POST /events", { times: 1 });
+    const draft = await submitDraft(device, services);
+    const getAllKeys = jest.spyOn(device.storage, "getAllKeys");
+    getAllKeys.mockRejectedValue(new Error("Disk I/O error"));
+    await restartServices(device, services);
+
+    getAllKeys.mockRestore();
+    await advanceTime(10_000);
+
+    expect(device.server.events.list()).toMatchObject([{ id: draft.id }]);
   });
 
   it("removes a draft whose id is already in the outbox", async () => {

@@ -1,14 +1,14 @@
 import * as fc from "fast-check";
 
 import { buildUser } from "../../../../test/factories";
+import { listAttachmentFiles, listOutboxItems, submitDraft } from "../../../../test/submissions";
 import {
-  listAttachmentFiles,
-  listOutboxItems,
+  advanceTime,
   restartServices,
+  signInAs,
   startSignedIn,
-  submitDraft,
-} from "../../../../test/submissions";
-import { advanceTime, signInAs, type TestDevice } from "../../../../test/test-device";
+  type TestDevice,
+} from "../../../../test/test-device";
 import type { Me } from "../../../api/types";
 import type { Draft } from "../../../schemas/draft";
 import type { SubmissionTarget } from "../../../schemas/submission";
@@ -194,7 +194,7 @@ function checkScenarios(checkOutcome: (scenario: Scenario) => Promise<void>): Pr
       await advanceTime();
     }
     await checkOutcome(scenario);
-    scenario.services.stop();
+    scenario.services.stopAll();
   });
   return fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 }

@@ -1,7 +1,7 @@
 import { buildUser } from "../../../../test/factories";
 import type { FakeServer } from "../../../../test/fake-server/fake-server";
-import { listOutboxItems, startSignedIn, submitDraft } from "../../../../test/submissions";
-import { advanceTime, signInAs } from "../../../../test/test-device";
+import { listOutboxItems, submitDraft } from "../../../../test/submissions";
+import { advanceTime, signInAs, startSignedIn } from "../../../../test/test-device";
 
 const ROUTE = "POST /events";
 const HOUR_MS = 3_600_000;

@@ -1,8 +1,7 @@
 import * as fc from "fast-check";
 
 import { buildAlarm, buildCrisis, buildEvent } from "../../../../test/factories";
-import { restartServices, startSignedIn } from "../../../../test/submissions";
-import { advanceTime } from "../../../../test/test-device";
+import { advanceTime, restartServices, startSignedIn } from "../../../../test/test-device";
 import { ALARMS, CRISES, EVENT_PINS, EVENTS } from "../collections";
 import { getWindowQueryKey } from "../synced-resource";
 
