@@ -1,3 +1,5 @@
+import { act } from "@testing-library/react-native";
+
 import {
   buildAlarm,
   buildAlert,
@@ -9,7 +11,7 @@ import {
 } from "../../../test/factories";
 import { listIds, renderHookWithServices } from "../../../test/render-with-services";
 import { listOutboxItems, submitDraft } from "../../../test/submissions";
-import { advanceTime, createTestDevice, startServices } from "../../../test/test-device";
+import { advanceTime, createTestDevice, signInAs, startServices } from "../../../test/test-device";
 import { defineComments } from "../../services/sync/collections";
 import { useActiveAlarmCounts, useAlarms } from "../use-alarms";
 import { useComments } from "../use-comments";
@@ -170,9 +172,12 @@ describe("Android's storage limits", () => {
     const device = createFloodedDevice();
     await runAppOnce(device);
 
-    const { result } = await restartWith(device, () => useActiveAlarmCounts());
+    const { result } = await restartWith(device, () => ({
+      rowCount: useAlarms().items.length,
+      minorCount: useActiveAlarmCounts().minor,
+    }));
 
-    expect(result.current).toEqual({ critical: 100, major: 0, minor: 9_900 });
+    expect(result.current).toEqual({ rowCount: 10_000, minorCount: 9_900 });
   });
 
   it("hold all caches under 3 MB, however long the text", async () => {
@@ -219,6 +224,31 @@ describe("a 403", () => {
     expect(result.current).toEqual([[], ["event-1"]]);
     expect(device.storage.values.has(ALARMS_KEY)).toBe(false);
   });
+});
+
+it("erases a collection when the profile loses the permission to read it", async () => {
+  const device = createTestDevice();
+  device.server.alarms.put(buildAlarm());
+  await runAppOnce(device);
+  const user = buildUser();
+  const permissions = user.permissions.filter((name) => name !== "alarms:read");
+  device.server.accounts.users.set(user.id, { ...user, permissions });
+
+  await startServices(device);
+
+  expect(device.storage.values.has(ALARMS_KEY)).toBe(false);
+});
+
+it("shows the next user none of the previous user's rows", async () => {
+  const device = createTestDevice();
+  device.server.alarms.put(buildAlarm());
+  const { result, services } = await renderHookWithServices(() => useAlarms(), { device });
+  await act(() => services.session.signOut());
+  device.server.delay("GET /alarms", 5_000);
+
+  await signInAs(device, services, buildUser("onCall"));
+
+  expect(result.current.items).toEqual([]);
 });
 
 it("writes pending changes when the app goes to the background", async () => {

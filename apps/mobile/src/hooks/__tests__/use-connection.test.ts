@@ -177,6 +177,20 @@ describe("useCentreSilence", () => {
   });
 });
 
+it("greys stale traffic on an offline return, although no timer ran meanwhile", async () => {
+  const device = createTestDevice();
+  device.server.traffic.put(buildTrafficFeature({ level: "dense" }));
+  const { result } = await renderHookWithServices(useTrafficSegments, { device });
+  device.setAppState("background");
+  device.network.setConnected(false);
+  jest.setSystemTime(NOW_MS + 20 * MINUTE_MS);
+
+  device.setAppState("active");
+  await advanceTime();
+
+  expect(result.current.segments[0].level).toBe("unknown");
+});
+
 describe.each([
   ["slow", 20 * MINUTE_MS],
   ["fast", -20 * MINUTE_MS],

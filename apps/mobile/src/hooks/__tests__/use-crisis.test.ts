@@ -126,6 +126,18 @@ describe("an external user", () => {
     expect(listAttachmentFiles(device)).toHaveLength(1);
   });
 
+  it("drops a response that arrives after closing", async () => {
+    const { result, device } = await renderDuringCrisis();
+    device.server.delay("GET /map/events", 2_000);
+    device.server.events.put(buildEvent());
+    await advanceTime();
+
+    device.server.crises.put(CLOSED_CRISIS);
+    await advanceTime(5_000);
+
+    expect(result.current.pinCount).toBe(0);
+  });
+
   it("does not store their own entry when its retry is acknowledged after closing", async () => {
     const { device, services } = await renderDuringCrisis();
     device.server.crises.put(CLOSED_CRISIS);

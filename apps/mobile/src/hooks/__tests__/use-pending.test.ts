@@ -2,7 +2,7 @@ import { act } from "@testing-library/react-native";
 
 import { buildUser } from "../../../test/factories";
 import { renderHookWithServices } from "../../../test/render-with-services";
-import { buildDraft, type DraftOptions } from "../../../test/submissions";
+import { buildDraft, submitDraft, type DraftOptions } from "../../../test/submissions";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
 import { useEvents } from "../use-events";
 import { useUnsentCount } from "../use-outbox";
@@ -103,4 +103,14 @@ describe("pending records", () => {
     expect(new Set(rowCounts)).toEqual(new Set([1]));
     expect(result.current[0]).not.toHaveProperty("pending");
   });
+});
+
+it("keeps a sent report in its list when no live message brings it", async () => {
+  const device = createTestDevice();
+  device.server.drop("GET /live");
+  const { result, services } = await renderHookWithServices(() => useEvents(), { device });
+
+  const draft = await submitDraft(device, services);
+
+  expect(result.current.items).toMatchObject([{ id: draft.id }]);
 });
