@@ -53,6 +53,16 @@ describe("drafts", () => {
     expect(listAttachmentFiles(device)).toEqual([]);
   });
 
+  it("ignores an autosave that follows a discard", async () => {
+    const { device, services } = await startSignedIn();
+    const draft = buildDraft(device);
+    await services.drafts.discardDraft(draft);
+
+    await services.drafts.saveDraft(draft);
+
+    expect(listSubmissionKeys(device)).toEqual([]);
+  });
+
   it("leaves a draft of a newer version in storage when a new one is written", async () => {
     const { device, services } = await startSignedIn();
     device.storage.values.set(`draft:newer:${USER_ID}`, '{"version":2}');
