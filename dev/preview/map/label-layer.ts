@@ -80,7 +80,7 @@ function createLabelMarker(label: Label, colors: LabelColors): L.Marker {
   });
 }
 
-/** `placeLabels` fills the layer with the labels that fit the current view without overlapping. */
+/** `placeLabels` fills the layer with the labels that fit whole in the view without overlapping. */
 export function createLabelLayer(
   map: L.Map,
   basemap: Basemap,
@@ -91,13 +91,14 @@ export function createLabelLayer(
 
   function placeLabels(): void {
     const zoom = map.getZoom();
-    const bounds = map.getBounds().pad(0.3);
+    const viewBox = map.getPixelBounds();
     const takenBoxes: L.Bounds[] = [];
     layer.clearLayers();
     for (const label of labels) {
       const isShownAtZoom = zoom >= label.minZoom && !(label.isPlace && zoom > PLACE_MAX_ZOOM);
-      if (!isShownAtZoom || !bounds.contains(label.position)) continue;
+      if (!isShownAtZoom) continue;
       const box = getLabelBox(map, label);
+      if (!viewBox.contains(box)) continue;
       if (takenBoxes.some((takenBox) => takenBox.intersects(box))) continue;
       takenBoxes.push(box);
       layer.addLayer(createLabelMarker(label, colors));

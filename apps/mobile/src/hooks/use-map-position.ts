@@ -47,7 +47,7 @@ export function useMapPosition(camera: MapCamera | null, hasSelection: boolean):
       camera?.showBounds(getBoundsAround(position, STREET_RADIUS_METRES));
     } else {
       camera?.showBounds(mapRegion);
-      showToast({ message: "You’re outside the supervised area" });
+      showToast({ message: "You are outside the supervised area" });
     }
   }
 
@@ -77,7 +77,7 @@ export function useMapPosition(camera: MapCamera | null, hasSelection: boolean):
     if (permission === "denied") {
       return offerSettings(
         "app",
-        `${APP_NAME} can’t use your location`,
+        `${APP_NAME} cannot use your location`,
         "Allow location in Settings to see where you are on the map.",
       );
     }

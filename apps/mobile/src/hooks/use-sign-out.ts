@@ -16,7 +16,7 @@ export function useConfirmedSignOut(): () => Promise<void> {
         ? `Sign out with ${formatCount(unsentCount, "unsent item")}?`
         : "Sign out?",
       message: hasUnsentItems
-        ? "Your outbox stays on this phone, but the centre will not receive it until you sign in here again."
+        ? "Your outbox stays on this phone, but the control room will not receive it until you sign in here again."
         : "You will need a connection to sign in again.",
       confirmLabel: "Sign out",
       cancelLabel: "Stay signed in",

@@ -1,6 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { Fragment, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -30,7 +30,6 @@ export function AppShell() {
             <ErrorBoundary FallbackComponent={CrashScreen} onError={() => SplashScreen.hide()}>
               <SessionScreens />
             </ErrorBoundary>
-            <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -48,7 +47,13 @@ function SessionScreens() {
 
   if (isRestoring) return null;
   if (status === "notAuthorised") return <NotAuthorisedScreen />;
-  return user ? <SignedInApp key={user.id} /> : <SignInScreen />;
+  if (!user) return <SignInScreen />;
+  return (
+    <Fragment key={user.id}>
+      <SignedInApp />
+      <ToastHost />
+    </Fragment>
+  );
 }
 
 const styles = StyleSheet.create({

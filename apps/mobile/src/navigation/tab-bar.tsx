@@ -7,7 +7,7 @@ import { Icon, type IconName } from "../components/shared/icon";
 import { Touchable } from "../components/shared/touchable";
 import { useAlarmBadgeCount } from "../hooks/use-alarms";
 import { useAlertBadgeCount } from "../hooks/use-alerts";
-import { createThemedStyles, type ColorName } from "../theme";
+import { createThemedStyles, useColor, type ColorName } from "../theme";
 import { playHaptic } from "../utils/haptics";
 import type { TabParamList } from "./types";
 
@@ -80,6 +80,7 @@ function getTabColor(name: TabName, isSelected: boolean): ColorName {
 function Tab({ name, badge, isSelected, onPress }: TabProps) {
   const styles = useStyles();
   const color = getTabColor(name, isSelected);
+  const indicatorColor = useColor(color);
 
   return (
     <View style={styles.slot}>
@@ -103,6 +104,7 @@ function Tab({ name, badge, isSelected, onPress }: TabProps) {
           {name}
         </AppText>
       </Touchable>
+      {isSelected && <View style={[styles.indicator, { backgroundColor: indicatorColor }]} />}
       <CountBadge count={badge?.count ?? 0} variant="urgent" style={styles.badge} />
     </View>
   );
@@ -116,8 +118,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   slot: { flex: 1 },
-  tab: { alignItems: "center", justifyContent: "center", gap: 2, height: 54, paddingTop: 2 },
-  badge: { top: 3, left: "50%", marginLeft: 3 },
+  tab: { alignItems: "center", justifyContent: "center", gap: 2, height: 56, paddingTop: 6 },
+  // The Crisis tab is always red, so colour alone cannot say which tab is selected.
+  indicator: {
+    position: "absolute",
+    top: -1,
+    alignSelf: "center",
+    width: 32,
+    height: 3,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+  },
+  badge: { top: 6, left: "50%", marginLeft: 3 },
   label: { fontSize: 11, lineHeight: 14, fontWeight: "500" },
   selectedLabel: { fontWeight: "700" },
 }));

@@ -55,6 +55,7 @@ export function AlertsScreen({ navigation }: TabScreenProps<"Alerts">) {
             ))}
           </ChipRow>
         }
+        skeletonLayout="text"
         empty={emptyState}
         isFiltered={severity !== null}
         noMatchTitle="No alerts of this severity"

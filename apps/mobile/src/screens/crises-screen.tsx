@@ -39,10 +39,11 @@ export function CrisesScreen({ navigation }: RootScreenProps<"Crises">): ReactEl
             <SectionTitle title="Closed crises" />
           </View>
         }
+        skeletonLayout="text"
         empty={{
           icon: "history",
           title: "No closed crises",
-          message: "A crisis's logbook stays here after it is closed.",
+          message: "Each crisis stays here, with its logbook, once it is closed.",
         }}
       />
     </Screen>

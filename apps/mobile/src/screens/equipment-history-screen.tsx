@@ -28,9 +28,7 @@ export function EquipmentHistoryScreen({ route }: RootScreenProps<"EquipmentHist
         <View style={styles.identity}>
           <IconTile icon={kind?.icon ?? "sensors"} tone="blue" size={48} />
           <View style={styles.names}>
-            <AppText variant="heading" style={styles.name}>
-              {equipmentName}
-            </AppText>
+            <AppText variant="largeHeading">{equipmentName}</AppText>
             <AppText variant="subtitle" color="textSecondary" selectable>
               {kind ? `${kind.label} equipment · ${equipmentId}` : equipmentId}
             </AppText>
@@ -56,6 +54,7 @@ export function EquipmentHistoryScreen({ route }: RootScreenProps<"EquipmentHist
         getKey={(alarm) => alarm.id}
         renderItem={(alarm) => <AlarmRow alarm={alarm} nowMs={nowMs} variant="history" />}
         header={header}
+        skeletonLayout="text"
         empty={{ icon: "history", title: "No alarms for this equipment" }}
       />
     </Screen>
@@ -72,5 +71,4 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   identity: { flexDirection: "row", gap: spacing.md },
   names: { flex: 1, justifyContent: "center" },
-  name: { fontSize: 18, lineHeight: 23 },
 });

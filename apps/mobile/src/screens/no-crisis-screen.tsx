@@ -11,7 +11,7 @@ export function NoCrisisScreen() {
         <EmptyState
           icon="crisis-alert"
           title="No crisis open"
-          message="The map and the crisis logbook appear here as soon as the centre opens a crisis."
+          message="The map and the crisis logbook appear here as soon as the control room opens a crisis."
         />
       </ScreenScroll>
     </Screen>

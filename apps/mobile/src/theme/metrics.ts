@@ -13,6 +13,7 @@ export const BAR_MAX_FONT_SCALE = 1.35;
 export const typography = {
   display: { fontSize: 34, lineHeight: 41, fontWeight: "800", letterSpacing: -0.5 },
   title: { fontSize: 20, lineHeight: 26, fontWeight: "800", letterSpacing: -0.2 },
+  largeHeading: { fontSize: 18, lineHeight: 24, fontWeight: "700" },
   heading: { fontSize: 16, lineHeight: 21, fontWeight: "700" },
   body: { fontSize: 15, lineHeight: 21, fontWeight: "400" },
   bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: "600" },

@@ -93,7 +93,7 @@ function describeNextStep(item: OutboxItem, context: OutboxContext): string | nu
   if (context.isWaitingForReport) return "Will be sent after its report.";
   if (nextAttemptAtMs === null) return "Will be sent after the items before it.";
   const time = formatNextAttempt(nextAttemptAtMs, context.nowMs);
-  return `Attempt ${attempts + 1} of ${MAX_ATTEMPTS} ${time}.`;
+  return `Next attempt ${time} (${attempts + 1} of ${MAX_ATTEMPTS}).`;
 }
 
 /** Returns how far the item has got and what happens next, or an empty string. */

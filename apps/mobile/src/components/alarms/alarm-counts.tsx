@@ -70,6 +70,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tile: {
     flexGrow: 1,
     paddingLeft: 10,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1,
@@ -78,5 +79,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.card,
   },
   count: { fontSize: 24, lineHeight: 29 },
-  label: { marginBottom: 2, fontWeight: "400" },
+  label: { marginBottom: 2, fontWeight: "400", letterSpacing: -0.2 },
 }));

@@ -64,7 +64,7 @@ export const AlarmRow = memo(function AlarmRow({
         <AppText variant="heading" numberOfLines={3}>
           {title}
         </AppText>
-        <AppText variant="subtitle" color="textSecondary">
+        <AppText variant="subtitle" color="textSecondary" numberOfLines={2}>
           {details.join(" · ")}
         </AppText>
         <SplitRow style={styles.footer}>

@@ -2,9 +2,11 @@ import { StyleSheet } from "react-native";
 
 import type { Alert } from "../../api/types";
 import { ALERT_SEVERITIES } from "../../constants/labels";
+import { useCollapsedText } from "../../hooks/use-collapsed-text";
 import { useServerNow } from "../../hooks/use-server-time";
 import { spacing } from "../../theme";
 import { formatDateTime, formatDuration } from "../../utils/format-time";
+import { InlineAction } from "../entries/inline-action";
 import { AppText } from "../shared/app-text";
 import { Badge } from "../shared/badge";
 import { Card } from "../shared/card";
@@ -15,11 +17,12 @@ import { ScreenScroll } from "../shared/screen-scroll";
 import { SplitRow } from "../shared/split-row";
 import { Acknowledgement } from "./acknowledgement";
 
-/** A longer message is set in smaller type, so that the facts below it stay in view. */
-const MAX_TITLE_LENGTH = 80;
+/** A longer message is set as a paragraph, so that the facts below it stay in view. */
+const MAX_TITLE_LENGTH = 120;
 
 export function AlertDetails({ alert }: { alert: Alert }) {
   const nowMs = useServerNow();
+  const { numberOfLines, toggle } = useCollapsedText(alert.message);
   const severity = ALERT_SEVERITIES[alert.severity];
   const { startedAt, endedAt, expiresAt } = alert;
   const durationMs = (endedAt ? Date.parse(endedAt) : nowMs) - Date.parse(startedAt);
@@ -32,9 +35,14 @@ export function AlertDetails({ alert }: { alert: Alert }) {
           <Badge {...severity} />
           <Acknowledgement isAcknowledged={alert.acknowledged} />
         </SplitRow>
-        <AppText variant={alert.message.length > MAX_TITLE_LENGTH ? "heading" : "title"} selectable>
+        <AppText
+          variant={alert.message.length > MAX_TITLE_LENGTH ? "body" : "title"}
+          numberOfLines={numberOfLines}
+          selectable
+        >
           {alert.message}
         </AppText>
+        {toggle && <InlineAction {...toggle} />}
       </Card>
       <DetailCard>
         <DetailRow icon="cell-tower" label="Source" value={alert.source} />

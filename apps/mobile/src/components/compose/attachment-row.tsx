@@ -76,8 +76,12 @@ function PreparingTile({ label, fraction }: { label: string; fraction?: number }
       aria-valuenow={percent}
       style={[styles.tile, styles.preparingTile]}
     >
-      <ActivityIndicator color={colors.link} aria-hidden />
-      {percent !== undefined && <AppText variant="micro">{percent}%</AppText>}
+      <ActivityIndicator color={colors.onPrimary} aria-hidden />
+      {percent !== undefined && (
+        <AppText variant="micro" color="onPrimary">
+          {percent}%
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { APP_NAME } from "../../constants/brand";
 import type { GpsProblem, GpsState } from "../../hooks/use-report-position";
 import { useAdapters } from "../../hooks/use-services";
 import { formatDistance } from "../../utils/geo";
@@ -9,7 +8,7 @@ import { Notice } from "../shared/notice";
 function getReason(problem: GpsProblem, accuracyMetres: number | null | undefined): string {
   switch (problem) {
     case "denied":
-      return `${APP_NAME} is not allowed to use your location.`;
+      return "Location access is off.";
     case "unavailable":
       return "Location is turned off on this phone.";
     case "noSignal":

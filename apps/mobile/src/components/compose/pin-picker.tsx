@@ -12,12 +12,12 @@ import {
   getBoundsCentre,
   isInsideBounds,
 } from "../../utils/geo";
-import { EventPinView } from "../map/event-pin-view";
 import { TrafficMap } from "../map/traffic-map";
 import { AppText } from "../shared/app-text";
 import { BottomBar } from "../shared/bottom-bar";
 import { Button } from "../shared/button";
 import { IconButton } from "../shared/icon-button";
+import { CentrePin } from "./centre-pin";
 import { GpsProblemNotice } from "./gps-problem-notice";
 
 const STREET_RADIUS_METRES = 200;
@@ -70,9 +70,7 @@ export function PinPicker({
           userPosition={fix}
           onPress={movePin}
         />
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.pinLayer]}>
-          <EventPinView kind={kind} category={category ?? undefined} isSelected />
-        </View>
+        <CentrePin kind={kind} category={category ?? undefined} />
         {fix && (
           <IconButton
             icon="my-location"
@@ -102,7 +100,6 @@ export function PinPicker({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pinLayer: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   locateButton: { position: "absolute", right: spacing.lg, top: spacing.md },
   caption: { gap: 2, marginBottom: spacing.xs },
 });

@@ -153,7 +153,7 @@ function MissingPosition({
         label="Drop a pin"
         icon="place"
         size="small"
-        variant={isLocating ? "secondary" : "primary"}
+        variant={isLocating ? "secondary" : "tinted"}
         onPress={onOpenPinPicker}
       />
     </View>

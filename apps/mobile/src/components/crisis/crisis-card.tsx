@@ -7,9 +7,9 @@ import { spacing } from "../../theme";
 import { formatCrisisPeriod } from "../../utils/crisis-text";
 import { buildSpokenLabel } from "../../utils/record-text";
 import { AppText } from "../shared/app-text";
+import { Badge } from "../shared/badge";
 import { Card } from "../shared/card";
 import { Icon } from "../shared/icon";
-import { IconTile } from "../shared/icon-tile";
 
 interface CrisisCardProps {
   crisis: Crisis;
@@ -19,16 +19,14 @@ interface CrisisCardProps {
 export function CrisisCard({ crisis, onPress }: CrisisCardProps): ReactElement {
   const period = formatCrisisPeriod(crisis, useServerNow());
   const isOpen = crisis.status === "open";
-  const tone = isOpen ? "red" : "gray";
 
   return (
     <Card
-      accent={tone}
+      accent={isOpen ? "red" : "gray"}
       accessibilityLabel={buildSpokenLabel([crisis.name, period, isOpen ? "open" : "closed"])}
       onPress={onPress}
       style={styles.card}
     >
-      <IconTile icon="crisis-alert" tone={tone} />
       <View style={styles.names}>
         <AppText variant="heading" numberOfLines={2}>
           {crisis.name}
@@ -37,6 +35,7 @@ export function CrisisCard({ crisis, onPress }: CrisisCardProps): ReactElement {
           {period}
         </AppText>
       </View>
+      {isOpen && <Badge label="Open" tone="red" hasDot />}
       <Icon name="chevron-right" color="textSecondary" />
     </Card>
   );

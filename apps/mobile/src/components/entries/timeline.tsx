@@ -52,6 +52,7 @@ export function Timeline<T extends LogEntry>({
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
       rowGap={0}
+      skeletonLayout="timeline"
       renderItem={(row) =>
         row.type === "day" ? (
           <SectionTitle title={formatDayHeading(row.time, nowMs)} style={styles.dayHeading} />

@@ -9,7 +9,7 @@ import { radius, spacing } from "../../theme";
 import { sortNewestFirst } from "../../utils/timeline";
 import { AppText } from "../shared/app-text";
 import { Button } from "../shared/button";
-import { Card } from "../shared/card";
+import { Icon } from "../shared/icon";
 import { Notice } from "../shared/notice";
 import { SectionTitle } from "../shared/section-title";
 import { Skeleton } from "../shared/skeleton";
@@ -77,9 +77,12 @@ export function CommentThread({
       <SectionTitle title={count > 0 ? `Comments · ${count}` : "Comments"} />
       {storedCount > 0 && <ThreadStatus list={list} />}
       {count === 0 && comments.length === 0 && (
-        <Card>
-          <AppText color="textSecondary">No comments yet.</AppText>
-        </Card>
+        <View style={styles.empty}>
+          <Icon name="forum" size={28} color="textSecondary" />
+          <AppText variant="subtitle" color="textSecondary">
+            No comments yet.
+          </AppText>
+        </View>
       )}
       {comments.map((comment) => {
         const storedComment = list.items.find(({ id }) => id === comment.id);
@@ -97,4 +100,5 @@ export function CommentThread({
 
 const styles = StyleSheet.create({
   thread: { gap: 10, marginTop: spacing.xs },
+  empty: { alignItems: "center", gap: spacing.xs, paddingVertical: spacing.lg },
 });

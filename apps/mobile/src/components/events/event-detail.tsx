@@ -1,10 +1,11 @@
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import type { TrafficEvent } from "../../api/types";
 import { useComments } from "../../hooks/use-comments";
 import { usePendingComments, type WithPending } from "../../hooks/use-pending";
 import { spacing, useTheme } from "../../theme";
+import { TOAST_CLEARANCE } from "../shared/toast";
 import { CommentThread } from "./comment-thread";
 import { EventMap } from "./event-map";
 import { EventNotice } from "./event-notice";
@@ -22,6 +23,10 @@ export function EventDetail({ event, onRefresh, onOpenMap }: EventDetailProps): 
   const pendingComments = usePendingComments(event.id);
   const scrollViewRef = useRef<ScrollView>(null);
   const revealedCommentIdRef = useRef(pendingComments[0]?.id);
+
+  // The toast that confirms a new comment must not cover it.
+  const [hasCommented, setHasCommented] = useState(false);
+  if (!hasCommented && pendingComments.length > 0) setHasCommented(true);
 
   function revealNewComment(): void {
     const newestId = pendingComments[0]?.id;
@@ -49,7 +54,7 @@ export function EventDetail({ event, onRefresh, onOpenMap }: EventDetailProps): 
       }
     >
       <EventMap event={event} onOpenMap={onOpenMap} />
-      <View style={styles.content}>
+      <View style={[styles.content, hasCommented && styles.aboveToast]}>
         <EventNotice event={event} />
         <EventOverview event={event} />
         <CommentThread
@@ -64,4 +69,5 @@ export function EventDetail({ event, onRefresh, onOpenMap }: EventDetailProps): 
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
+  aboveToast: { paddingBottom: TOAST_CLEARANCE },
 });

@@ -27,13 +27,13 @@ export function MapNotice({ pinStatus, hasNoMatch, onClearFilters }: MapNoticePr
     if (statuses.includes("error")) {
       const missing = pinStatus === "error" ? "Events" : "Traffic";
       const action = { label: "Retry", onPress: syncNow };
-      return { tone: "red", message: `${missing} couldn’t be loaded`, action };
+      return { tone: "red", message: `${missing} could not be loaded`, action };
     }
     if (statuses.includes("offline")) {
       return {
         tone: "gray",
         icon: "cloud-off",
-        message: "The map will fill in when you’re back online",
+        message: "The map will load when you are back online",
       };
     }
     if (hasNoMatch) {

@@ -17,6 +17,7 @@ const CONTENT_COLORS = {
   danger: "onPrimary",
   outline: "onPrimary",
   secondary: "text",
+  tinted: "blue",
   destructive: "red",
   link: "link",
   destructiveLink: "red",
@@ -70,7 +71,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   button: {
     flexDirection: "row",
     alignItems: "center",
@@ -85,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   danger: { backgroundColor: colors.crisis },
   outline: { borderWidth: 1.5, borderColor: colors.onPrimary },
   secondary: { backgroundColor: colors.fill },
+  tinted: { backgroundColor: tones.blue.fill },
   destructive: { backgroundColor: colors.fill },
   link: { paddingHorizontal: 0 },
   destructiveLink: { paddingHorizontal: 0 },

@@ -34,7 +34,7 @@ export function DetailRow({
       <SplitRow style={styles.texts}>
         <AppText>{label}</AppText>
         {children ?? (
-          <AppText variant="subtitle" color="textSecondary" style={styles.value}>
+          <AppText color="textSecondary" style={styles.value}>
             {value}
           </AppText>
         )}

@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, tone = "gray", action }: Empt
       <View style={[styles.disc, { backgroundColor }]}>
         <Icon name={icon} size={40} color={tone} />
       </View>
-      <AppText variant="heading" role="heading" style={styles.title}>
+      <AppText variant="largeHeading" role="heading" style={styles.title}>
         {title}
       </AppText>
       {message !== undefined && (
@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, tone = "gray", action }: Empt
           {message}
         </AppText>
       )}
-      {action && <Button {...action} size="small" style={styles.action} />}
+      {action && <Button {...action} variant="tinted" style={styles.action} />}
     </View>
   );
 }
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.pill,
   },
-  title: { marginTop: spacing.lg, fontSize: 18, lineHeight: 24, textAlign: "center" },
+  title: { marginTop: spacing.lg, textAlign: "center" },
   message: { marginTop: spacing.xs, maxWidth: 320, textAlign: "center" },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xl },
 });

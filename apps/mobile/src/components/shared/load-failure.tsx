@@ -11,7 +11,7 @@ const FAILURES = {
     icon: "error-outline",
     tone: "red",
     title: "This could not be loaded",
-    message: "The server had a problem. Try again in a moment.",
+    message: "The server had a problem. Try again shortly.",
   },
 } as const;
 

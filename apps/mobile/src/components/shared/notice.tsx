@@ -23,7 +23,10 @@ export function Notice({
   action,
   isFlush = false,
 }: NoticeProps) {
-  const backgroundColor = useTheme().tones[tone].fill;
+  const { colors, tones } = useTheme();
+  // The grey fill is too close to the page to read as a shape, and grey text does not read as a link.
+  const backgroundColor = tone === "gray" ? colors.track : tones[tone].fill;
+  const actionColor = tone === "gray" ? "blue" : tone;
   useAnnouncement(message);
 
   return (
@@ -34,7 +37,7 @@ export function Notice({
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={tone} style={styles.actionLabel}>
+          <AppText variant="label" color={actionColor} style={styles.actionLabel}>
             {action.label}
           </AppText>
         </Touchable>

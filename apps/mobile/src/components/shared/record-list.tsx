@@ -8,7 +8,7 @@ import { useBottomInset } from "../../hooks/use-bottom-inset";
 import { spacing, useTheme } from "../../theme";
 import { EmptyState, type EmptyStateProps } from "./empty-state";
 import { FLOATING_BUTTON_CLEARANCE } from "./floating-button";
-import { ListSkeleton } from "./list-skeleton";
+import { ListSkeleton, type SkeletonLayout } from "./list-skeleton";
 import { LoadFailure } from "./load-failure";
 import { Spinner } from "./spinner";
 
@@ -18,6 +18,7 @@ interface PlaceholderProps<Item> {
   isFiltered?: boolean;
   onClearFilters?: () => void;
   noMatchTitle?: string;
+  skeletonLayout?: SkeletonLayout;
 }
 
 interface RecordListProps<Item> extends PlaceholderProps<Item> {
@@ -103,15 +104,16 @@ function Placeholder<Item>({
   isFiltered = false,
   onClearFilters,
   noMatchTitle = "Nothing matches these filters",
+  skeletonLayout,
 }: PlaceholderProps<Item>) {
-  if (list.status === "loading") return <ListSkeleton />;
+  if (list.status === "loading") return <ListSkeleton layout={skeletonLayout} />;
   if (list.status !== "ready") return <LoadFailure status={list.status} onRetry={list.refresh} />;
   if (!isFiltered) return <EmptyState {...empty} />;
   return (
     <EmptyState
       icon="search-off"
       title={noMatchTitle}
-      message="Change or clear the filters to see more."
+      message="Try other filters, or clear them."
       action={onClearFilters && { label: "Clear filters", onPress: onClearFilters }}
     />
   );

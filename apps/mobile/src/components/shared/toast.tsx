@@ -21,6 +21,9 @@ const DURATIONS_MS: Record<ToastTone, number> = { success: 3000, info: 4500, err
 /** Clears the tab bar and a floating button above it. */
 const BOTTOM_OFFSET = 140;
 
+/** The padding above a BottomBar that keeps the end of the content clear of a toast. */
+export const TOAST_CLEARANCE = 128;
+
 const useToastStore = create<{ toast: { message: string; tone: ToastTone } | null }>(() => ({
   toast: null,
 }));

@@ -24,6 +24,7 @@ export function WelcomeLayout({ children }: { children: ReactNode }) {
             contentPosition="bottom"
             style={StyleSheet.absoluteFill}
           />
+          <View style={[styles.statusBarCover, { height: insets.top }]} />
         </View>
         <View style={styles.body}>
           <AuthorityIdentity />
@@ -38,5 +39,10 @@ const styles = StyleSheet.create({
   page: { backgroundColor: fixedColors.header },
   content: { flexGrow: 1 },
   artwork: { flexGrow: 1 },
+  // The shadow fades the artwork out before it reaches the status bar.
+  statusBarCover: {
+    backgroundColor: fixedColors.header,
+    boxShadow: `0 0 24px 20px ${fixedColors.header}`,
+  },
   body: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
 });

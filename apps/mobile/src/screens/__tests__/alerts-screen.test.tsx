@@ -149,6 +149,20 @@ describe("the detail", () => {
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it("collapses a long message above the facts", async () => {
+    await renderDetail(buildAlert({ message: "Long ".repeat(800) }));
+
+    expect(screen.getByText(/^Long /)).toHaveProp("numberOfLines", 6);
+  });
+
+  it("expands a long message on Show more", async () => {
+    await renderDetail(buildAlert({ message: "Long ".repeat(800) }));
+
+    await pressControl("Show more");
+
+    expect(screen.getByText(/^Long /)).not.toHaveProp("numberOfLines");
+  });
+
   it("shows when the alert expires", async () => {
     await renderDetail(buildAlert({ expiresAt: getTimeMinutesAgo(-30) }));
 

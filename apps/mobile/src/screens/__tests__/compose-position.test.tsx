@@ -157,6 +157,12 @@ describe("with the permission denied", () => {
     expect(screen.getByText("Drop a pin to show where this is.")).toBeOnTheScreen();
   });
 
+  it("says that location access is off", async () => {
+    await openFormFromEvents(createDeviceWithLocation({ permission: "denied" }));
+
+    expect(screen.getByText("Location access is off.")).toBeOnTheScreen();
+  });
+
   it("links to the phone's settings", async () => {
     const device = createDeviceWithLocation({ permission: "denied" });
     await openFormFromEvents(device);

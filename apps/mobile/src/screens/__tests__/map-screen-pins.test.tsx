@@ -53,7 +53,7 @@ describe("pins", () => {
 
     await renderApp({ device });
 
-    expect(screen.getByText("Events couldn’t be loaded")).toBeOnTheScreen();
+    expect(screen.getByText("Events could not be loaded")).toBeOnTheScreen();
   });
 
   it("shows an unsent report as a pending pin where the map was long-pressed", async () => {

@@ -90,7 +90,7 @@ describe("Show my position", () => {
 
     await pressControl("Show my position");
 
-    expect(screen.getByText("You’re outside the supervised area")).toBeOnTheScreen();
+    expect(screen.getByText("You are outside the supervised area")).toBeOnTheScreen();
   });
 });
 

@@ -137,7 +137,7 @@ describe("missing traffic", () => {
 
     await renderMapWith(buildQueue(), device);
 
-    expect(screen.getByText("The map will fill in when you’re back online")).toBeOnTheScreen();
+    expect(screen.getByText("The map will load when you are back online")).toBeOnTheScreen();
   });
 });
 

@@ -96,7 +96,7 @@ describe("an item", () => {
     await advanceTime(3_000);
 
     expect(screen.getByText("The control room could not be reached.")).toBeOnTheScreen();
-    expect(screen.getByText("Attempt 2 of 5 in 7 s.")).toBeOnTheScreen();
+    expect(screen.getByText("Next attempt in 7 s (2 of 5).")).toBeOnTheScreen();
   });
 
   it("gives the time of an attempt that is minutes away", async () => {
@@ -106,7 +106,7 @@ describe("an item", () => {
 
     await advanceTime(41_000);
 
-    expect(screen.getByText("Attempt 4 of 5 at 14:32.")).toBeOnTheScreen();
+    expect(screen.getByText("Next attempt at 14:32 (4 of 5).")).toBeOnTheScreen();
   });
 
   it("says that a comment waits for its report", async () => {

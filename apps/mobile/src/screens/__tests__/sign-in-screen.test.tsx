@@ -70,6 +70,18 @@ describe("Sign-in", () => {
     expect(screen.getByText(/^Your session has expired/)).toBeOnTheScreen();
   });
 
+  it("drops the toast of the session that expired", async () => {
+    const { device } = await renderApp();
+    await sendReportOffline(device);
+
+    device.server.revokeSessions();
+    await act(async () => device.network.setConnected(true));
+    await advanceTime(500);
+
+    expect(screen.getByText(/^Your session has expired/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Saved\./)).toBeNull();
+  });
+
   it("counts the unsent items after expiry", async () => {
     const { device } = await renderApp();
     await sendReportOffline(device);

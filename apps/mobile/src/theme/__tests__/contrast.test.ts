@@ -71,6 +71,7 @@ describe.each([lightTheme, darkTheme])("the $scheme theme", ({ colors, tones }) 
   it.each([
     ["red", "fill"],
     ["gray", "track"],
+    ["blue", "track"],
   ] as const)("%s text is readable on %s", (tone, background) => {
     expect(getContrast(tones[tone].text, colors[background])).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,
