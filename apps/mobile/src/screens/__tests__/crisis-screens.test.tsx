@@ -202,6 +202,12 @@ describe("an open crisis", () => {
     expect(screen.getByText("No entries yet")).toBeOnTheScreen();
   });
 
+  it("invites the first entry while it has none", async () => {
+    await renderTab("Crisis", device);
+
+    expect(screen.getByRole("heading", { name: "No entries yet" })).toBeOnTheScreen();
+  });
+
   it("is reached from the Logbook's crisis row", async () => {
     await renderTab("Logbook", device);
 
