@@ -11,7 +11,13 @@ import {
 } from "../../../test/factories";
 import { listIds, renderHookWithServices } from "../../../test/render-with-services";
 import { listOutboxItems, submitDraft } from "../../../test/submissions";
-import { advanceTime, createTestDevice, signInAs, startServices } from "../../../test/test-device";
+import {
+  advanceTime,
+  createTestDevice,
+  signInAs,
+  startServices,
+  startSignedIn,
+} from "../../../test/test-device";
 import { defineComments } from "../../services/sync/collections";
 import { useActiveAlarmCounts, useAlarms } from "../use-alarms";
 import { useComments } from "../use-comments";
@@ -261,4 +267,18 @@ it("writes pending changes when the app goes to the background", async () => {
   await advanceTime();
 
   expect(device.storage.values.get(ALARMS_KEY)).toContain("alarm-1");
+});
+
+it("shares the writes of records that are acknowledged together", async () => {
+  const { device, services } = await startSignedIn();
+  const setItem = jest.spyOn(device.storage, "setItem");
+
+  const records = buildMany(10, () => buildEvent());
+  await Promise.all(
+    records.map((record) => services.sync.storeSentRecord({ type: "event", record })),
+  );
+
+  const writes = setItem.mock.calls.filter(([key]) => key.startsWith("cache.events."));
+  expect(writes).toHaveLength(2);
+  expect(writes[1][1]).toContain(records[9].id);
 });

@@ -80,6 +80,9 @@ export class SyncedResource<TData, TStored = unknown> {
   protected cursor: SyncCursor | null = null;
   protected readonly restoration: Promise<void>;
 
+  /** Packing is slow, so the records of a draining outbox share their writes. */
+  protected readonly writeCache = coalesceCalls(() => this.packAndWrite());
+
   private isSyncRequested = false;
   private isReloadRequested = false;
   private isStopped = false;
@@ -160,7 +163,7 @@ export class SyncedResource<TData, TStored = unknown> {
   }
 
   /** The cursor is part of the same value as its data, so the two can never disagree. */
-  protected async writeCache(): Promise<void> {
+  private async packAndWrite(): Promise<void> {
     if (this.isStopped) return;
     const { stored, isResumable } = this.source.packData(this.state.data);
     const value: StoredResource<TStored> = {
