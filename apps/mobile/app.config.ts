@@ -17,6 +17,7 @@ function checkServerUrl(serverUrl: string | undefined): void {
 }
 
 export default function createConfig(): ExpoConfig {
+  // eslint-disable-next-line expo/no-env-var-destructuring -- Node runs this file, so nothing is inlined
   const {
     EXPO_PUBLIC_API_URL: serverUrl,
     GANTRY_BUNDLE_ID: bundleId = "org.gantry.app",

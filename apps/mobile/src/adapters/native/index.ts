@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import axios from "axios";
+import { getAdapter } from "axios";
 import Constants from "expo-constants";
 import { Appearance } from "react-native";
 
@@ -25,7 +25,7 @@ export function createNativeAdapters(configuredServerUrl: string | undefined): A
   return {
     serverUrl,
     // Only XMLHttpRequest reports upload progress and accepts a file URI as a form part.
-    httpAdapter: axios.getAdapter("xhr"),
+    httpAdapter: getAdapter("xhr"),
     openSocket: (url) => new WebSocket(url),
     network: createNetworkMonitor(serverUrl),
     loginBrowser: createLoginBrowser(`${Constants.expoConfig?.scheme}:/sign-in`),
