@@ -1,16 +1,16 @@
 """Reads the traffic for phones."""
 
+import json
 from datetime import datetime
 
-from pydantic_core import from_json
 from sqlalchemy import bindparam, case, select
 from starlette.concurrency import run_in_threadpool
 
 from gantry.core.database import Database
 from gantry.core.pagination import RowValues, fetch_rows
-from gantry.core.time import EPOCH
+from gantry.core.time import EPOCH, format_timestamp
 from gantry.traffic.models import TrafficSegment
-from gantry.traffic.schemas import TrafficCollection
+from gantry.traffic.schemas import TrafficProperties
 
 IS_SHAPE_CHANGED = TrafficSegment.shape_updated_at > bindparam("updated_since")
 # There is no upper bound on updated_at: a segment whose level changes again during the read would be left out, and
@@ -29,15 +29,20 @@ READ_CHANGED_SEGMENTS = (
 )
 
 
+def serialize_feature(row: RowValues) -> str:
+    feature_id, geometry = json.dumps(row["id"]), row["geometry"] or "null"
+    properties = TrafficProperties.model_validate(row).model_dump_json()
+    return f'{{"type":"Feature","id":{feature_id},"geometry":{geometry},"properties":{properties}}}'
+
+
 def serialize_traffic(rows: list[RowValues], *, is_delta: bool, synced_until: datetime) -> bytes:
-    features = [
-        {"id": row["id"], "geometry": row["geometry"] and from_json(row["geometry"]), "properties": row}
-        for row in rows
-        if not row["is_removed"]
-    ]
-    removed_ids = [row["id"] for row in rows if row["is_removed"]] if is_delta else []
-    collection = {"features": features, "removed_ids": removed_ids, "synced_until": synced_until}
-    return TrafficCollection.model_validate(collection).model_dump_json().encode()
+    """Writes a `TrafficCollection`. Geometry is stored as valid JSON, and parsing it would quadruple the cost."""
+    features = ",".join(serialize_feature(row) for row in rows if not row["is_removed"])
+    removed_ids = json.dumps([row["id"] for row in rows if row["is_removed"]] if is_delta else [])
+    return (
+        f'{{"type":"FeatureCollection","features":[{features}],"removedIds":{removed_ids},'
+        f'"syncedUntil":"{format_timestamp(synced_until)}"}}'
+    ).encode()
 
 
 async def load_traffic_json(database: Database, *, updated_since: datetime | None, clock_value: datetime) -> bytes:

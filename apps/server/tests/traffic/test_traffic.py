@@ -7,6 +7,7 @@ import pytest
 
 from gantry.core.time import format_timestamp, get_current_time
 from gantry.traffic import service
+from gantry.traffic.schemas import TrafficCollection
 from tests.support.factories import build_feature, build_line, put_traffic
 from tests.support.problems import get_problem
 
@@ -39,6 +40,14 @@ async def test_segment_is_returned_with_five_decimals_and_no_elevation(centre, a
             "properties": {"name": "RN 24", "level": "free", "measuredAt": MEASURED_AT},
         }
     ]
+
+
+async def test_body_matches_the_published_schema(centre, agent):
+    await put_traffic(centre, build_feature('A"1\\é', name='Rue "Haute" 🚧'), build_feature("A2"))
+
+    traffic = await get_traffic(agent)
+
+    assert TrafficCollection.model_validate(traffic, by_alias=True).model_dump(mode="json") == traffic
 
 
 async def test_multi_line_string_is_kept(centre, agent):
