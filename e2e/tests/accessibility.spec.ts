@@ -44,7 +44,10 @@ for (const colorScheme of ["light", "dark"] as const) {
       await phone.openTab("Alarms");
       await checkScreen("Alarms", phone.getButton(/Active since/));
       await phone.openTab("Logbook");
-      await checkScreen("Logbook", phone.page.getByRole("group", { name: /, at \d\d:\d\d, / }));
+      await checkScreen(
+        "Logbook",
+        phone.page.getByRole("group", { name: /, (Operations|Field work|Handover), / }),
+      );
       await phone.openTab("Crisis");
       await checkScreen("Crisis", phone.page.getByRole("group", { name: /, Decision, / }));
 
