@@ -29,10 +29,13 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Components run on both platforms' presets. Plain logic does not differ, so it runs once.
+  // Adapters, shared components and navigation hold every platform branch, so they run on both
+  // presets. Screens and plain logic have none, so they run once.
   projects: [
     createProject("ios", ["<rootDir>/**/*.test.ts", "<rootDir>/**/*.test.tsx"]),
-    createProject("android", ["<rootDir>/**/*.test.tsx"]),
+    createProject("android", ["<rootDir>/**/*.test.tsx", "!**/screens/**"]),
   ],
+  // A worker keeps memory from each file that it has run.
+  workerIdleMemoryLimit: "1GB",
   testTimeout: 60_000,
 };

@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { format } from "node:util";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => ({
@@ -26,3 +27,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+// React captures a stack for each element that it creates, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 10;
+
+// A warning, such as React's for an update outside `act`, fails the test that caused it.
+const consoleMessages: string[] = [];
+for (const level of ["warn", "error"] as const) {
+  console[level] = (...values: unknown[]) => void consoleMessages.push(format(...values));
+}
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));
