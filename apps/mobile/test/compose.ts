@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { PickedMedia } from "../src/adapters/types";
 import { pressControl } from "./navigation";
@@ -35,4 +35,12 @@ export async function pickFromLibrary(device: TestDevice, media: PickedMedia[]):
 export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+/** From the Map tab, goes offline and reports an accident, which stays in the outbox. */
+export async function sendReportOffline(device: TestDevice): Promise<void> {
+  await act(async () => device.network.setConnected(false));
+  await pressControl("Report here");
+  await pressControl("Accident", "radio");
+  await pressControl("Send report");
 }

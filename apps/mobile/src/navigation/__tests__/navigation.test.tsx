@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { sendReportOffline } from "../../../test/compose";
 import { buildAlarm, buildAlert, buildCrisis, buildUser } from "../../../test/factories";
 import { openTab, pressControl, TAB_ROLE } from "../../../test/navigation";
-import { sendReportOffline } from "../../../test/offline-report";
 import { renderApp } from "../../../test/render-app";
 import { advanceTime, createTestDevice, type TestDevice } from "../../../test/test-device";
 

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { sendReportOffline } from "../../../test/compose";
 import { buildUser } from "../../../test/factories";
 import { pressControl } from "../../../test/navigation";
-import { sendReportOffline } from "../../../test/offline-report";
 import { renderApp } from "../../../test/render-app";
 import { advanceTime } from "../../../test/test-device";
 

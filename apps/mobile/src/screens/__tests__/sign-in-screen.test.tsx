@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { sendReportOffline } from "../../../test/compose";
 import { buildConfig } from "../../../test/factories";
 import { pressControl, TAB_ROLE } from "../../../test/navigation";
-import { sendReportOffline } from "../../../test/offline-report";
 import { renderApp } from "../../../test/render-app";
 import { advanceTime, createTestDevice } from "../../../test/test-device";
 
