@@ -29,8 +29,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Adapters, shared components and navigation hold every platform branch, so they run on both
-  // presets. Screens and plain logic have none, so they run once.
+  // Screens have no platform branch, so only the other `.tsx` tests run on both presets.
   projects: [
     createProject("ios", ["<rootDir>/**/*.test.ts", "<rootDir>/**/*.test.tsx"]),
     createProject("android", ["<rootDir>/**/*.test.tsx", "!**/screens/**"]),
