@@ -29,11 +29,13 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Screens have no platform branch, so only the other `.tsx` tests run on both presets.
+  // Components and screens run on both platforms' presets. Plain logic runs once.
   projects: [
     createProject("ios", ["<rootDir>/**/*.test.ts", "<rootDir>/**/*.test.tsx"]),
-    createProject("android", ["<rootDir>/**/*.test.tsx", "!**/screens/**"]),
+    createProject("android", ["<rootDir>/**/*.test.tsx"]),
   ],
+  // Jest's default leaves one core idle, which doubles the time on a machine with two.
+  maxWorkers: "100%",
   // A worker keeps memory from each file that it has run.
   workerIdleMemoryLimit: "1GB",
   testTimeout: 60_000,
