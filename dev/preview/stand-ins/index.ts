@@ -3,7 +3,7 @@ import { createLoginBrowser } from "@gantry/mobile/src/adapters/native/login-bro
 import { createNetworkMonitor } from "@gantry/mobile/src/adapters/native/network";
 import type { Adapters } from "@gantry/mobile/src/adapters/types";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import axios from "axios";
+import { getAdapter } from "axios";
 
 import { PreviewMapView } from "../map/preview-map-view";
 import { PreviewDatePicker } from "./date-picker";
@@ -19,7 +19,7 @@ import { previewVideoProcessor } from "./video-processor";
 export function createPreviewAdapters(serverUrl: string): Adapters {
   return {
     serverUrl,
-    httpAdapter: axios.getAdapter("xhr"),
+    httpAdapter: getAdapter("xhr"),
     openSocket: (url) => new WebSocket(url),
     network: createNetworkMonitor(serverUrl),
     loginBrowser: createLoginBrowser(`${window.location.origin}/`),

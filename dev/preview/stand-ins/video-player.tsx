@@ -2,6 +2,14 @@ import type { VideoPlayerProps } from "@gantry/mobile/src/adapters/types";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 
+async function downloadFile(uri: string, headers?: Record<string, string>): Promise<string> {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) {
+    throw new Error(`GET ${uri} answered ${response.status}.`);
+  }
+  return URL.createObjectURL(await response.blob());
+}
+
 /** A `<video>` element cannot send headers, so this downloads the file first. */
 export function PreviewVideoPlayer({
   uri,
@@ -14,17 +22,10 @@ export function PreviewVideoPlayer({
 }: VideoPlayerProps): ReactElement {
   const [objectUrl, setObjectUrl] = useState<string>();
 
-  const downloadVideo = useEffectEvent(async () => {
-    const response = await fetch(uri, { headers }).catch(() => null);
-    if (response?.ok) {
-      setObjectUrl(URL.createObjectURL(await response.blob()));
-    } else {
-      onError();
-    }
+  const startDownload = useEffectEvent(() => {
+    downloadFile(uri, headers).then(setObjectUrl, onError);
   });
-  useEffect(() => {
-    void downloadVideo();
-  }, [uri]);
+  useEffect(() => startDownload(), [uri]);
 
   return (
     <View style={style}>
