@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useOpenCrisis } from "../../hooks/use-crisis";
+import { useCrises, useOpenCrisis } from "../../hooks/use-crisis";
 import { spacing } from "../../theme";
 import { AppText } from "../shared/app-text";
 import { Card } from "../shared/card";
@@ -15,7 +15,8 @@ import { OpenCrisisButton } from "./open-crisis-button";
 export function CrisisRow(): ReactElement {
   const navigation = useNavigation();
   const crisis = useOpenCrisis();
-  const summary = crisis?.name ?? "No crisis open";
+  const isStatusKnown = useCrises().status === "ready";
+  const summary = crisis?.name ?? (isStatusKnown ? "No crisis open" : "Not loaded yet");
 
   function showCrises(): void {
     navigation.navigate("Crises");

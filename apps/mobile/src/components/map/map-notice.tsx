@@ -31,14 +31,14 @@ export function MapNotice({ pinStatus, hasNoMatch, onClearFilters }: MapNoticePr
     }
     if (statuses.includes("offline")) {
       return {
-        tone: "gray",
+        tone: "blue",
         icon: "cloud-off",
         message: "The map will load when you are back online",
       };
     }
     if (hasNoMatch) {
       const action = { label: "Clear filters", onPress: onClearFilters };
-      return { tone: "gray", icon: "filter-list", message: "No events match", action };
+      return { tone: "blue", icon: "filter-list", message: "No events match", action };
     }
     if (isStale && latestMeasuredAt) {
       const since = formatDateTime(latestMeasuredAt, nowMs);

@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: radius.md,
   },
   large: { minHeight: 52, paddingHorizontal: spacing.lg, gap: spacing.sm },
-  small: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md, gap: spacing.xs },
+  small: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md, gap: spacing.xs + 2 },
   primary: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.crisis },
   outline: { borderWidth: 1.5, borderColor: colors.onPrimary },

@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(({ colors, shadows, scheme }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.md,
-    backgroundColor: scheme === "dark" ? colors.headerControl : colors.header,
+    backgroundColor: scheme === "dark" ? colors.thumb : colors.header,
     boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.crisis },

@@ -45,6 +45,14 @@ describe.each([
   });
 });
 
+it("does not claim in the Logbook that no crisis is open before the crises have loaded", async () => {
+  device.network.setConnected(false);
+
+  await renderTab("Logbook", device);
+
+  expect(screen.getByRole("button", { name: "Crisis logbook, Not loaded yet" })).toBeOnTheScreen();
+});
+
 describe("the Crisis tab", () => {
   beforeEach(() => {
     device.server.crises.put(buildCrisis());
