@@ -22,6 +22,9 @@ test("form: a report with its position, media and draft", async ({ phone, record
     photos: buildScenePhotos("collision"),
   });
   await recorder.captureState("new-event", phone.form.attachments);
+  await phone.tapButton(/Adjust/);
+  await recorder.captureBothSizes("pin-picker", phone.getButton("Use this position"));
+  await phone.tapButton("Back");
 
   await phone.form.pickFromLibrary([buildVideoFile(90)]);
   await phone.getText(/Videos can be at most/).scrollIntoViewIfNeeded();
@@ -47,9 +50,6 @@ test("form: a report with its position, media and draft", async ({ phone, record
   await expect(phone.form.attachments).toHaveCount(0);
   await phone.form.fillFields({ category: "Accident" });
   await recorder.captureState("new-event-similar-nearby", phone.getText(/^Accident reported/));
-  await phone.tapButton(/Adjust/);
-  await recorder.captureBothSizes("pin-picker", phone.getButton("Use this position"));
-  await phone.tapButton("Back");
 
   // The stand-in reads a video with `fetch`, so the video stays in preparation.
   await phone.page.evaluate(() => {

@@ -1,3 +1,4 @@
+import { seedOpenCrisis } from "../../support/seeding";
 import { expect, test } from "../support/fixtures";
 
 const LIST_REQUESTS = /^GET \/(traffic|map\/events|events|alerts|alarms|logbook)/;
@@ -47,4 +48,28 @@ test("lists: empty, and with the centre silent", async ({ phone, recorder, datab
   await phone.openTab("Alerts");
   await expect(phone.getText(/^No data from the centre since/)).toBeVisible();
   await recorder.captureState("alerts-centre-silent", phone.getText("No open alerts"));
+});
+
+test("lists: the crisis logbook", async ({ phone, recorder, faults, demo }) => {
+  const entryRequests = /^GET \/crisis\/.*\/entries/;
+  const crisisId = await seedOpenCrisis("Lower Wacker flooding");
+  await faults.holdRequests(entryRequests);
+  await phone.signIn("field-agent");
+  await phone.openTab("Crisis");
+  await recorder.captureState("crisis-loading", phone.page.getByRole("progressbar"));
+
+  await faults.refuseRequests(entryRequests, 500, "internal_error");
+  await phone.launchApp();
+  await phone.openTab("Crisis");
+  await recorder.captureState("crisis-error", phone.getButton("Retry"));
+
+  await phone.page.unrouteAll();
+  await phone.launchApp();
+  await phone.openTab("Crisis");
+  await recorder.captureState("crisis-empty", phone.getText("No entries yet"));
+
+  await phone.tapButton("New entry");
+  await phone.form.fillFields({ category: "Action", text: "Barriers removed at Columbus Dr." });
+  await demo.closeCrisis(crisisId);
+  await recorder.captureState("new-crisis-entry-closed", phone.getText(/^Crisis closed:/));
 });

@@ -58,7 +58,11 @@ export class DemoData {
 
   async seedAlertsAndAlarms(): Promise<void> {
     const shiftMs = this.startMs - FEED_INSTANT_MS;
-    await this.centre.putItems("alerts", shiftTimes(buildAlerts(FEED_INSTANT_MS), shiftMs));
+    // An alert that expired during a scenario would be in only some of its screenshots.
+    const lastingAlerts = buildAlerts(FEED_INSTANT_MS).filter(
+      ({ expiresAt }) => Date.parse(expiresAt!) > FEED_INSTANT_MS + 5 * MINUTE_MS,
+    );
+    await this.centre.putItems("alerts", shiftTimes(lastingAlerts, shiftMs));
     await this.centre.putItems("alarms", shiftTimes(buildAlarms(FEED_INSTANT_MS), shiftMs));
   }
 

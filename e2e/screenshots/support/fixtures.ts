@@ -31,5 +31,9 @@ export const test = base.extend<Fixtures>({
   demo: ({ centre, database, startMs }, provide) =>
     provide(new DemoData(centre, database, startMs)),
   faults: ({ phone }, provide) => provide(new NetworkFaults(phone)),
-  recorder: async ({ phone }, provide) => provide(await ScreenRecorder.attachToPage(phone.page)),
+  recorder: async ({ phone }, provide) => {
+    // Chromium logs an error for a haptic that comes after a restart and before the first tap.
+    await phone.page.addInitScript(() => (navigator.vibrate = () => true));
+    await provide(await ScreenRecorder.attachToPage(phone.page));
+  },
 });
