@@ -65,6 +65,11 @@ def build_message(content: MailContent, *, sender: str, recipient: Address) -> E
     return message
 
 
+def is_address_rejected(code: int, reply: bytes) -> bool:
+    """A 530 or a 5.7.x status ("Relay access denied") is a fault of the settings, which an operator can correct."""
+    return code >= 500 and code != 530 and not reply.startswith(b"5.7.")
+
+
 def send_mail(client: smtplib.SMTP, content: MailContent, *, sender: str, recipient: str) -> None:
     """Raises `MailRefusedError` if this recipient or this mail is refused, and `OSError` if the server has failed."""
     try:
@@ -77,7 +82,7 @@ def send_mail(client: smtplib.SMTP, content: MailContent, *, sender: str, recipi
         raise MailRefusedError(str(error), is_permanent=True) from error
     except smtplib.SMTPRecipientsRefused as error:
         [(code, reply)] = error.recipients.values()
-        raise MailRefusedError(f"{code} {reply!r}", is_permanent=code >= 500) from error
+        raise MailRefusedError(f"{code} {reply!r}", is_permanent=is_address_rejected(code, reply)) from error
     except smtplib.SMTPResponseException as error:
         # A refused sender is a fault of the settings, so its mail is kept, unless a 552 says that it is too large.
         is_about_content = isinstance(error, smtplib.SMTPDataError) or error.smtp_code == 552

@@ -25,8 +25,11 @@ from gantry.mail.settings import MailSettings
 from gantry.mail.smtp import MailRefusedError, connect_smtp, send_mail
 
 MIN_ALERT_MAIL_INTERVAL = timedelta(minutes=1)
+# A critical alert waits for at most this many mails, also while a crisis is announced to every user.
+BATCH_MAIL_COUNT = 20
 RETRY_DELAY = timedelta(seconds=30)
 NOTIFICATION_RETENTION = timedelta(days=7)
+IS_ALERT = Notification.kind == NotificationKind.CRITICAL_ALERT
 # Named locks are shared by all the databases of a MySQL server, and their names are limited to 64 characters.
 SWEEP_LOCK_NAME = func.concat("gantry.mail.", func.md5(func.database()))
 
@@ -43,14 +46,14 @@ class DueMail:
 
 async def send_due_mail(database: Database, settings: MailSettings) -> None:
     async with database.open_reader() as connection, try_sweep_lock(connection) as has_lock:
-        due_mails = await load_due_mails(connection) if has_lock else []
-        if not due_mails:
+        if not has_lock:
             return
         try:
-            # The SMTP calls block, which is harmless: each job has its own thread and event loop.
-            with connect_smtp(settings) as client:
-                for mail in due_mails:
-                    await deliver_mail(database, settings, client, mail)
+            while due_mails := await load_due_mails(connection):
+                # The SMTP calls block, which is harmless: each job has its own thread and event loop.
+                with connect_smtp(settings) as client:
+                    for mail in due_mails[:BATCH_MAIL_COUNT]:
+                        await deliver_mail(database, settings, client, mail)
         except OSError as error:
             logger.warning("mail_server_unavailable", smtp_host=settings.smtp_host, error=repr(error))
 
@@ -67,18 +70,21 @@ async def try_sweep_lock(connection: AsyncConnection) -> AsyncIterator[bool]:
 
 
 async def load_due_mails(connection: AsyncConnection) -> list[DueMail]:
-    """Groups all of a user's alerts into one mail, and holds it back for a minute after their previous one."""
+    """Returns alert mail first. It groups all of a user's alerts, and waits a minute after their previous one."""
     now = get_current_time()
     select_recent_recipients = select(Notification.user_id).where(
-        Notification.kind == NotificationKind.CRITICAL_ALERT, Notification.completed_at > now - MIN_ALERT_MAIL_INTERVAL
+        IS_ALERT, Notification.completed_at > now - MIN_ALERT_MAIL_INTERVAL
     )
     recent_user_ids = set(await connection.scalars(select_recent_recipients.distinct()))
-    select_due = select(Notification).where(IS_UNSENT, Notification.due_at <= now).order_by(Notification.id)
+    is_held_back = IS_ALERT & Notification.user_id.in_(recent_user_ids)
+    select_due = (
+        select(Notification)
+        .where(IS_UNSENT, Notification.due_at <= now, ~is_held_back)
+        .order_by(IS_ALERT.desc(), Notification.due_at, Notification.id)
+    )
     mails: dict[tuple[str, NotificationKind, str | None], DueMail] = {}
     for notification in await connection.execute(select_due):
         is_alert = notification.kind is NotificationKind.CRITICAL_ALERT
-        if is_alert and notification.user_id in recent_user_ids:
-            continue
         key = (notification.user_id, notification.kind, None if is_alert else notification.record_id)
         mail = mails.setdefault(key, DueMail(notification.user_id, notification.kind))
         mail.record_ids.add(notification.record_id)
