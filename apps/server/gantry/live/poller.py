@@ -55,6 +55,9 @@ class ChangePoller:
             await update_profiles(connection, [subscriber for subscriber in self.subscribers if subscriber.profile])
         if clocks[Clock.CRISES] != self.access_clocks.get(Clock.CRISES):
             self.open_crisis_id = await find_open_crisis_id(connection)
+            for subscriber in self.subscribers:
+                if subscriber.profile is Profile.EXTERNAL:
+                    subscriber.close_if_behind()
             self.send_messages(dict.fromkeys(Profile, CrisisChangedMessage().model_dump_json()), is_urgent=True)
         self.access_clocks = clocks
 
@@ -113,5 +116,6 @@ async def update_profiles(connection: AsyncConnection, subscribers: list[Subscri
             subscriber.request_close(CloseCode.UNAUTHENTICATED)
         elif profiles[auth_session_id] is None:
             subscriber.request_close(CloseCode.FORBIDDEN)
-        else:
+        elif profiles[auth_session_id] is not subscriber.profile:
             subscriber.profile = profiles[auth_session_id]
+            subscriber.close_if_behind()

@@ -45,6 +45,11 @@ class Subscriber:
         self.queued_character_count -= len(message)
         return message
 
+    def close_if_behind(self) -> None:
+        """Call it when the user's access changes: what is still queued was addressed under the previous access."""
+        if self.messages:
+            self.request_close(CloseCode.TOO_SLOW)
+
     def request_close(self, code: CloseCode) -> None:
         self.profile = None
         self.messages.clear()

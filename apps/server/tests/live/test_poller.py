@@ -39,8 +39,9 @@ def poll_changes(database, subscribers):
 
 @pytest.fixture
 def add_subscriber(sign_in, subscribers, poll_changes):
-    async def add_ready_subscriber(profile):
-        subscriber = Subscriber(decode_access_token((await sign_in(profile)).access_token, TOKEN_SECRET))
+    async def add_ready_subscriber(profile, user_id=None):
+        user = await sign_in(profile, user_id=user_id)
+        subscriber = Subscriber(decode_access_token(user.access_token, TOKEN_SECRET))
         subscribers.append(subscriber)
         await poll_changes()
         assert await take_messages(subscriber) == [{"type": "ready"}]
@@ -124,6 +125,29 @@ async def test_external_gets_no_entry_of_a_crisis_that_closed_between_polls(supe
     await poll_changes()
 
     assert [item["text"] for item in (await take_messages(subscriber))[-1]["items"]] == ["Later"]
+
+
+async def test_entry_queued_for_external_is_not_sent_after_the_closing(supervisor, add_subscriber, poll_changes):
+    crisis_id = await open_crisis(supervisor)
+    subscriber = await add_subscriber("external")
+    await add_crisis_entry(supervisor, crisis_id)
+    await poll_changes()
+    await close_crisis(supervisor, crisis_id)
+
+    await poll_changes()
+
+    assert (await take_types(subscriber), subscriber.close_code.result()) == ([], 1013)
+
+
+async def test_alarm_queued_under_a_previous_profile_is_not_sent(centre, sign_in, add_subscriber, poll_changes):
+    subscriber = await add_subscriber("onCall", user_id="demoted")
+    await store_items(centre, "alarms", build_alarm())
+    await poll_changes()
+    await sign_in("external", user_id="demoted")
+
+    await poll_changes()
+
+    assert (await take_types(subscriber), subscriber.close_code.result()) == ([], 1013)
 
 
 async def test_no_heartbeat_before_15_seconds(add_subscriber, poll_changes):
