@@ -67,11 +67,9 @@ async def load_equipment_summary(database: Database, *, equipment_id: str) -> sc
 
 
 def is_alarm_outdated(row: RowValues, current_row: RowValues) -> bool:
-    """Detects a message that arrived out of order: a raise from before the clearing, or the reverse."""
-    if row["state"] is current_row["state"]:
-        return False
+    """Detects a message that arrived out of order: a raise from before the stored clearing, or the reverse."""
     if row["state"] is AlarmState.ACTIVE:
-        return bool(row["raised_at"] <= current_row["cleared_at"])
+        return current_row["cleared_at"] is not None and row["raised_at"] <= current_row["cleared_at"]
     return bool(row["raised_at"] < current_row["raised_at"] and row["cleared_at"] < current_row["raised_at"])
 
 

@@ -49,6 +49,11 @@ def build_alert_row(alert: schemas.CentreAlert, now: datetime) -> RowValues:
     return row
 
 
+def is_alert_outdated(row: RowValues, current_row: RowValues) -> bool:
+    """Detects an alert that the worker expired after `build_alert_row` read the time. Reopening it would send mail."""
+    return row["ended_at"] is None and row["expires_at"] is not None and row["expires_at"] == current_row["ended_at"]
+
+
 def is_open_and_critical(row: RowValues | None) -> bool:
     return row is not None and row["severity"] is AlertSeverity.CRITICAL and row["ended_at"] is None
 
@@ -58,7 +63,9 @@ async def upsert_alerts(database: Database, *, alerts: list[schemas.CentreAlert]
     now = get_current_time()
     rows = [build_alert_row(alert, now) for alert in alerts]
     async with database.begin_transaction() as connection:
-        changes = await upsert_changed_rows(connection, model=Alert, clock=Clock.ALERTS, rows=rows)
+        changes = await upsert_changed_rows(
+            connection, model=Alert, clock=Clock.ALERTS, rows=rows, is_outdated=is_alert_outdated
+        )
         critical_ids = [
             new_row["id"]
             for old_row, new_row in changes

@@ -20,7 +20,7 @@ async def upsert_changed_rows(
     model: type[Base],
     clock: Clock,
     rows: list[RowValues],
-    is_outdated: Callable[[RowValues, RowValues], bool] | None = None,
+    is_outdated: Callable[[RowValues, RowValues], bool],
 ) -> list[RowChange]:
     """Applies `rows` in order, and writes only those that end up different from what is stored.
 
@@ -35,7 +35,7 @@ async def upsert_changed_rows(
     latest_rows: dict[str, RowValues] = {}
     for row in rows:
         current_row = latest_rows.get(row["id"]) or stored_rows.get(row["id"])
-        if not (current_row and is_outdated and is_outdated(row, current_row)):
+        if current_row is None or not is_outdated(row, current_row):
             latest_rows[row["id"]] = row
     changes = [
         RowChange(stored_rows.get(row_id), row) for row_id, row in latest_rows.items() if row != stored_rows.get(row_id)

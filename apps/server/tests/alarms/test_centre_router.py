@@ -43,6 +43,15 @@ async def test_order_of_arrival_does_not_decide_the_state(agent, centre, first, 
     assert await list_values(agent, "/alarms", "state") == [expected_state]
 
 
+async def test_late_messages_of_two_occurrences_do_not_reactivate_a_cleared_alarm(agent, centre):
+    cleared_again = RAISED_AGAIN | {"state": "cleared", "clearedAt": "2026-03-02T11:00:00Z"}
+    await store_items(centre, "alarms", cleared_again)
+
+    await store_items(centre, "alarms", CLEARED, RAISED_AGAIN)
+
+    assert await list_values(agent, "/alarms", "clearedAt") == ["2026-03-02T11:00:00.000000Z"]
+
+
 async def test_one_batch_can_raise_and_clear_an_alarm(agent, centre):
     await store_items(centre, "alarms", RAISED, CLEARED, RAISED)
 

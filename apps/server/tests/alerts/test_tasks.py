@@ -42,3 +42,21 @@ async def test_sending_an_expired_alert_again_does_not_reopen_it(centre, databas
     await expire_alerts(database)
 
     assert await store_items(centre, "alerts", expiring_alert) == 0
+
+
+async def test_resend_from_just_before_the_expiry_does_not_reopen_it(centre, database, expiring_alert, time_machine):
+    request_time = get_current_time()
+    time_machine.move_to(request_time + timedelta(minutes=6))
+    await expire_alerts(database)
+    time_machine.move_to(request_time)
+
+    assert await store_items(centre, "alerts", expiring_alert) == 0
+
+
+async def test_later_expiry_time_reopens_an_expired_alert(agent, centre, database, expiring_alert, time_machine):
+    time_machine.move_to(get_current_time() + timedelta(minutes=6))
+    await expire_alerts(database)
+
+    await store_items(centre, "alerts", expiring_alert | {"expiresAt": "2999-01-01T00:00:00Z"})
+
+    assert await list_values(agent, "/alerts", "id") == [expiring_alert["id"]]
