@@ -78,12 +78,12 @@ def shrink_thumbnail(path: Path) -> bytes:
 
 
 def encode_thumbnails(media_directory: Path, entries: list[RowValues]) -> dict[str, str]:
-    """Returns Base64 JPEGs by media id. A lost file is left out, and the report says so in its position."""
+    """Returns Base64 JPEGs by media id. An unreadable file is left out, and the report says so in its position."""
     thumbnails = {}
     for media in (media for entry in entries for media in entry["media"]):
         path = get_media_path(media_directory, media["storage_key"], MediaVariant.THUMBNAIL)
         try:
             thumbnails[media["id"]] = b64encode(shrink_thumbnail(path)).decode()
-        except FileNotFoundError:
-            logger.error("thumbnail_missing", media_id=media["id"], path=str(path))
+        except OSError as error:
+            logger.error("thumbnail_unreadable", media_id=media["id"], path=str(path), error=repr(error))
     return thumbnails

@@ -93,6 +93,16 @@ async def test_external_reads_media_of_the_open_crisis(external, supervisor, cri
     assert (await external.get(f"/media/{media_id}")).status_code == 200
 
 
+@pytest.mark.parametrize("is_attached", [True, False])
+async def test_own_media_is_refused_after_the_closing(external, supervisor, crisis_id, is_attached):
+    media_id = await upload_photo(external)
+    await add_crisis_entry(external, crisis_id, mediaIds=[media_id] if is_attached else [])
+
+    await close_crisis(supervisor, crisis_id)
+
+    assert get_problem(await external.get(f"/media/{media_id}")) == DENIED
+
+
 async def test_own_media_of_an_earlier_crisis_is_refused(external, supervisor, crisis_id):
     media_id = await upload_photo(external)
     await add_crisis_entry(external, crisis_id, mediaIds=[media_id])

@@ -79,6 +79,14 @@ async def test_lost_thumbnail_is_reported_in_its_position(agent, crisis_id, medi
     assert "Photo 1 is not available." in await read_report()
 
 
+async def test_damaged_thumbnail_is_reported_in_its_position(agent, crisis_id, media_directory, read_report):
+    await add_crisis_entry(agent, crisis_id, mediaIds=[await upload_photo(agent)])
+    [thumbnail_path] = media_directory.rglob("*.thumbnail.jpg")
+    thumbnail_path.write_bytes(b"")
+
+    assert "Photo 1 is not available." in await read_report()
+
+
 async def test_deleted_entry_is_left_out(agent, crisis_id, read_report):
     entry = await add_crisis_entry(agent, crisis_id, text="Sent by mistake")
 
