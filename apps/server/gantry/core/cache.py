@@ -2,6 +2,7 @@
 
 import asyncio
 import gzip
+import hashlib
 from collections import OrderedDict
 from collections.abc import Awaitable, Callable, Hashable
 from dataclasses import dataclass
@@ -76,7 +77,9 @@ async def respond_cached(
         return EncodedBody(content, is_compressed=False)
 
     cache: ResponseCache = request.app.state.response_cache
-    key = (request.scope["path"], request.scope["query_string"], version, accepts_gzip)
+    # A query string can be 64 kB long, which the cache's size would not count.
+    query_digest = hashlib.sha256(request.scope["query_string"]).digest()
+    key = (request.scope["path"], query_digest, version, accepts_gzip)
     body = await cache.get_or_build(key, build_body)
     headers = {"Content-Encoding": "gzip"} if body.is_compressed else None
     return Response(body.content, media_type="application/json", headers=headers)

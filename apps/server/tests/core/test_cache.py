@@ -58,3 +58,10 @@ async def test_list_is_compressed_only_for_a_client_that_accepts_gzip(agent):
     responses = [await agent.get("/events", headers={"Accept-Encoding": value}) for value in ("gzip", "identity")]
 
     assert [response.headers.get("content-encoding") for response in responses] == ["gzip", None]
+
+
+async def test_long_query_string_is_not_kept_in_memory(app, agent):
+    await agent.get("/events", params={"padding": "x" * 60_000})
+
+    [key] = app.state.response_cache.bodies
+    assert len(repr(key)) < 1000
