@@ -21,6 +21,8 @@ SWEEP_INTERVAL_SECONDS = 5
 PURGE_INTERVAL_SECONDS = 600
 # Enough that a slow mail server and a long purge together do not hold up the expiry of alerts.
 THREAD_COUNT = 4
+# Without it, a database host that stops answering would halt every job until TCP gives up.
+BROKER_TIMEOUT_SECONDS = 30
 
 
 class WorkerSettings(MailSettings):
@@ -77,6 +79,7 @@ def create_celery_app(settings: WorkerSettings) -> Celery:
         driver_url = build_driver_url(settings.database_url, "pymysql").render_as_string(hide_password=False)
         app.conf.broker_url = f"sqla+{driver_url}"
         app.conf.broker_transport_options = {
+            "connect_args": {"read_timeout": BROKER_TIMEOUT_SECONDS},
             "isolation_level": "READ COMMITTED",
             "pool_pre_ping": True,
             "pool_recycle": POOL_RECYCLE_SECONDS,
