@@ -9,6 +9,7 @@ from gantry.events import service
 from tests.support.environment import build_environment
 from tests.support.problems import get_problem
 from tests.support.processes import run_server_process
+from tests.support.servers import connect_client
 
 PREVIEW_ORIGIN = "https://preview.test"
 
@@ -33,7 +34,7 @@ async def test_unexpected_error_is_a_500_that_names_only_the_request_id(agent, m
 async def test_log_line_identifies_the_request_without_its_token_or_query(agent, database_url, media_directory):
     async with (
         run_server_process(build_environment(database_url, media_directory)) as (process, url),
-        httpx2.AsyncClient(base_url=url, headers=agent.headers) as client,
+        connect_client(url, agent) as client,
     ):
         response = await client.get("/logbook", params={"search": "private words"})
         line = json.loads(await process.stdout.readline())

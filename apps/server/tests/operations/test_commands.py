@@ -1,19 +1,19 @@
 import json
+import sys
 
-import httpx2
 import pytest
-from alembic.autogenerate import compare_metadata
-from alembic.runtime.migration import MigrationContext
-from sqlalchemy import make_url
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import make_url, text
 from typer.testing import CliRunner
 
 from gantry.cli import cli
-from gantry.core.migrations import check_schema, create_migration_engine
-from gantry.models import metadata
+from gantry.core.migrations import ALEMBIC_CONFIG_FILE, check_schema, create_migration_engine, migrate_database
 from tests.support.databases import create_empty_database
 from tests.support.environment import build_environment
 from tests.support.factories import build_report
 from tests.support.processes import run_server_process, wait_for_log
+from tests.support.servers import connect_client
 
 
 @pytest.fixture
@@ -22,9 +22,21 @@ def empty_database_url():
         yield url
 
 
-def test_migrations_build_the_schema_that_the_models_describe(database_url):
-    with create_migration_engine(database_url).connect() as connection:
-        assert compare_metadata(MigrationContext.configure(connection), metadata) == []
+def check_migrations(database_url, capsys):
+    command.check(Config(ALEMBIC_CONFIG_FILE, stdout=sys.stdout, attributes={"database_url": database_url}))
+    return capsys.readouterr().out
+
+
+def test_migrations_build_the_schema_that_the_models_describe(database_url, capsys):
+    assert check_migrations(database_url, capsys) == "No new upgrade operations detected.\n"
+
+
+def test_generated_migration_leaves_the_brokers_tables(empty_database_url, capsys):
+    migrate_database(empty_database_url)
+    with create_migration_engine(empty_database_url).begin() as connection:
+        connection.execute(text("CREATE TABLE kombu_message (id INTEGER PRIMARY KEY)"))
+
+    assert check_migrations(empty_database_url, capsys) == "No new upgrade operations detected.\n"
 
 
 def test_migrate_needs_only_the_database_url_and_can_be_repeated(empty_database_url):
@@ -79,7 +91,7 @@ def test_serve_refuses_an_invalid_setting_by_name(empty_database_url, media_dire
 async def test_sigterm_lets_a_request_in_progress_finish(agent, database_url, media_directory):
     async with (
         run_server_process(build_environment(database_url, media_directory)) as (process, url),
-        httpx2.AsyncClient(base_url=url, headers=agent.headers) as client,
+        connect_client(url, agent) as client,
     ):
 
         async def send_body_across_shutdown():

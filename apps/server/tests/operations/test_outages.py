@@ -3,7 +3,6 @@ import errno
 import os
 from unittest.mock import Mock
 
-import httpx2
 import pytest
 
 from gantry.core.sync import Clock, lock_clocks
@@ -12,6 +11,7 @@ from tests.support.factories import build_report, create_id, post_media
 from tests.support.login_service import SESSION_REQUEST
 from tests.support.problems import get_problem
 from tests.support.processes import DatabaseProxy, run_server_process
+from tests.support.servers import connect_client
 
 UNAVAILABLE = (503, "service_unavailable")
 
@@ -29,7 +29,7 @@ async def proxied_agent(agent, proxy, media_directory):
     """A client of a real server process, whose event loop reports closed connections in its own way."""
     async with (
         run_server_process(build_environment(proxy.database_url, media_directory)) as (_, url),
-        httpx2.AsyncClient(base_url=url, headers=agent.headers) as client,
+        connect_client(url, agent) as client,
     ):
         await asyncio.gather(*(client.post("/events", json=build_report()) for _ in range(4)))
         yield client

@@ -15,6 +15,8 @@ SERVER_URL = make_url(os.environ.get("DATABASE_URL", "mysql://root@127.0.0.1:330
 
 def run_on_server(statement):
     with create_migration_engine(SERVER_URL.render_as_string(hide_password=False)).connect() as connection:
+        # A leaked transaction would otherwise block DROP DATABASE, and the test run, indefinitely.
+        connection.execute(text("SET SESSION lock_wait_timeout = 60"))
         connection.execute(text(statement))
 
 

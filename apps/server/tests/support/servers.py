@@ -2,7 +2,10 @@ import asyncio
 import socket
 from contextlib import asynccontextmanager, nullcontext
 
+import httpx2
 import uvicorn
+
+REQUEST_TIMEOUT_SECONDS = 60
 
 
 class EmbeddedServer(uvicorn.Server):
@@ -22,3 +25,8 @@ async def serve_on_loopback(app, lifespan="off"):
         finally:
             server.should_exit = True
             await serving
+
+
+def connect_client(url, user):
+    """Returns a client of a real port with the token of `user`. The default timeout of 5 s fails on a busy machine."""
+    return httpx2.AsyncClient(base_url=url, headers=user.headers, timeout=REQUEST_TIMEOUT_SECONDS)
