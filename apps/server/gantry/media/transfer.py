@@ -84,11 +84,20 @@ def merge_chunks(receive: Receive) -> Receive:
     return receive_merged_chunk
 
 
+async def parse_form(request: Request) -> FormData:
+    request = Request(request.scope, merge_chunks(request.receive))
+    try:
+        return await request.form(max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=MAX_FIELD_BYTES)
+    except UnicodeError as error:
+        content_type = request.headers["content-type"]
+        raise build_validation_error("header.Content-Type", content_type, "expected charset utf-8") from error
+
+
 async def receive_upload(
     request: Request, response: Response, *, fields_type: type[CentreMediaFields], uploader_id: str | None
 ) -> UploadedMedia:
-    request = Request(request.scope, merge_chunks(request.receive))
-    async with request.form(max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=MAX_FIELD_BYTES) as form:
+    form = await parse_form(request)
+    try:
         fields, file = validate_form(form, fields_type)
         media, is_created = await store_media(
             await get_database(request),
@@ -97,6 +106,8 @@ async def receive_upload(
             file=file.file,
             uploader_id=uploader_id,
         )
+    finally:
+        await form.close()
     response.status_code = 201 if is_created else 200
     return media
 

@@ -2,7 +2,6 @@ import asyncio
 import os
 import random
 
-import httpx2
 import pytest
 from sqlalchemy import update
 
@@ -10,6 +9,7 @@ from gantry.media.models import Media
 from tests.support.factories import create_id, post_media, report_event, upload_photo
 from tests.support.media_files import encode_video
 from tests.support.problems import get_problem
+from tests.support.servers import connect_client
 
 MEBIBYTE = 1024 * 1024
 
@@ -45,7 +45,7 @@ async def test_files_and_directories_are_flushed_before_the_response(agent, medi
 
 async def test_file_that_arrives_in_many_chunks_is_stored_whole(agent, server_url):
     content = encode_video() + build_padding_box(3 * MEBIBYTE)
-    async with httpx2.AsyncClient(base_url=server_url, headers=agent.headers) as client:
+    async with connect_client(server_url, agent) as client:
         media_id = (await post_media(client, content, kind="video")).json()["id"]
 
     assert (await agent.get(f"/media/{media_id}")).content == content
@@ -85,6 +85,13 @@ async def test_form_without_a_file_is_refused(agent):
     response = await agent.post("/media", data={"id": create_id(), "kind": "photo", "sizeBytes": "0"})
 
     assert response.json()["detail"] == "body.file: expected a part with a filename (got None)"
+
+
+async def test_form_in_a_charset_that_cannot_decode_it_is_refused(agent):
+    content = b'--b\r\nContent-Disposition: form-data; name="id"\r\n\r\nx\r\n--b--'
+    headers = {"Content-Type": "multipart/form-data; boundary=b; charset=undefined"}
+
+    assert get_problem(await agent.post("/media", content=content, headers=headers)) == (422, "validation_failed")
 
 
 async def test_file_one_byte_over_50_mebibytes_is_413(agent):
