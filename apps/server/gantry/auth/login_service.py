@@ -1,7 +1,9 @@
 """The client of the authority's OpenID Connect provider."""
 
+import ssl
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cache
 from typing import Annotated, Any
 
 import httpx2
@@ -47,6 +49,12 @@ def translate_login_errors() -> Iterator[None]:
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The login service is unavailable.") from error
 
 
+@cache
+def load_ssl_context() -> ssl.SSLContext:
+    """Loading the trusted certificates blocks, so a process does it once."""
+    return httpx2.create_ssl_context()
+
+
 def find_signing_key(id_token: str, key_set: jwt.PyJWKSet) -> jwt.PyJWK:
     key_id = jwt.get_unverified_header(id_token).get("kid")
     for key in key_set.keys:
@@ -59,8 +67,7 @@ class LoginService:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
         self.metadata: ProviderMetadata | None = None
-        # Loading the trusted certificates blocks, so it is done once.
-        self.ssl_context = httpx2.create_ssl_context()
+        self.ssl_context = load_ssl_context()
 
     def create_client(self) -> AsyncOAuth2Client:
         secret = self.settings.oidc_client_secret
