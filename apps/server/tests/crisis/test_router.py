@@ -53,12 +53,18 @@ async def test_id_of_another_supervisor_returns_409(sign_in, crisis_id):
     assert get_problem(await colleague.post("/crisis", json={"id": crisis_id, "name": "Snow"})) == (409, "id_conflict")
 
 
-async def test_simultaneous_opens_open_one_crisis(supervisor):
-    requests = [supervisor.post("/crisis", json={"id": create_id(), "name": "Snow"}) for _ in range(4)]
+async def test_open_during_an_uncommitted_open_returns_409(supervisor, monkeypatch):
+    second_opens = []
 
-    responses = await asyncio.gather(*requests)
+    async def start_second_open(*arguments):
+        second_opens.append(asyncio.create_task(supervisor.post("/crisis", json={"id": create_id(), "name": "Snow"})))
+        await asyncio.wait(second_opens, timeout=0.3)
 
-    assert [get_problem(response) for response in responses if response.is_error] == [(409, "crisis_already_open")] * 3
+    monkeypatch.setattr(service, "queue_notifications", start_second_open)
+
+    await open_crisis(supervisor)
+
+    assert get_problem(await second_opens[0]) == (409, "crisis_already_open")
 
 
 async def test_database_refuses_a_second_open_crisis(supervisor, crisis_id, database):
