@@ -22,6 +22,10 @@ def build_driver_url(database_url: str, driver: str) -> URL:
     return make_url(database_url).set(drivername=f"mysql+{driver}").update_query_dict({"charset": "utf8mb4"})
 
 
+def parse_utc_datetime(text: str) -> datetime:
+    return datetime.fromisoformat(f"{text}Z")
+
+
 def translate_closed_transport(context: ExceptionContext) -> Exception | None:
     """uvloop raises RuntimeError on a connection that was reset. SQLAlchemy would return that one to the pool."""
     error = context.original_exception
@@ -51,7 +55,7 @@ def create_pooled_engine(database_url: str, **options: Any) -> AsyncEngine:
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "ssl": ssl.create_default_context(cafile=ca_files[0]) if ca_files else None,
             # The driver's own DATETIME parser is a regular expression, and the largest cost of reading a list.
-            "conv": decoders | {FIELD_TYPE.DATETIME: datetime.fromisoformat},
+            "conv": decoders | {FIELD_TYPE.DATETIME: parse_utc_datetime},
         },
         **options,
     )

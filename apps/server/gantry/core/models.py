@@ -20,16 +20,16 @@ MAX_ENUM_VALUE_LENGTH = 32
 
 
 class UtcDateTime(TypeDecorator[datetime]):
-    """DATETIME(6) in UTC. The driver alone would drop a value's offset without converting it."""
+    """DATETIME(6) in UTC. The driver alone would drop a value's offset without converting it.
+
+    Values that are read get their zone from `parse_utc_datetime`, which `Database` gives to the driver.
+    """
 
     impl = mysql.DATETIME(fsp=6)
     cache_ok = True
 
     def process_bind_param(self, value: datetime | None, dialect: Dialect) -> datetime | None:
         return None if value is None else value.astimezone(UTC)
-
-    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        return None if value is None else value.replace(tzinfo=UTC)
 
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:

@@ -1,5 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
+from pydantic_core import to_jsonable_python
+
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 
@@ -10,7 +12,9 @@ def get_current_time() -> datetime:
 
 def format_timestamp(value: datetime) -> str:
     """Formats in UTC with six decimals, so that timestamps sort as strings."""
-    return value.astimezone(UTC).isoformat("T", "microseconds").removesuffix("+00:00") + "Z"
+    # Pydantic's formatter is three times as fast as isoformat, but leaves out a fraction of zero.
+    text: str = to_jsonable_python(value.astimezone(UTC))
+    return text if value.microsecond else text.replace("Z", ".000000Z")
 
 
 def convert_to_microseconds(value: datetime) -> int:

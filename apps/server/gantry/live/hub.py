@@ -10,7 +10,7 @@ from gantry.core.database import Database
 from gantry.live.poller import ChangePoller
 from gantry.live.subscriber import Subscriber
 
-POLL_INTERVAL_SECONDS = 0.05
+POLL_INTERVAL_SECONDS = 0.025
 POLL_TIMEOUT_SECONDS = 10
 RETRY_INTERVAL_SECONDS = 0.5
 
