@@ -38,5 +38,6 @@ module.exports = {
   maxWorkers: "100%",
   // A worker keeps memory from each file that it has run.
   workerIdleMemoryLimit: "1GB",
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a worker also transpiles the modules that it loads.
+  testTimeout: 180_000,
 };
