@@ -5,7 +5,7 @@ import { concurrently } from "concurrently";
 import { writeBasemap } from "./city/basemap";
 import { prepareEnvironment } from "./environment/preflight";
 import { listAppServices, listBackendServices, type Service } from "./environment/services";
-import { waitForBackend } from "./environment/wait-for-backend";
+import { waitForBackend, waitForUrl } from "./environment/readiness";
 import { readDevSettings } from "./settings";
 import { runCommand } from "./startup-error";
 
@@ -37,6 +37,8 @@ await runCommand(async () => {
     padPrefix: true,
     prefixColors: "auto",
   });
-  void waitForBackend(settings).then(() => printAddresses(services));
+  const readinessChecks = [waitForBackend(settings)];
+  if (!values["backend-only"]) readinessChecks.push(waitForUrl(settings.previewUrl));
+  void Promise.all(readinessChecks).then(() => printAddresses(services));
   process.exit(await result.then(() => 0).catch(() => 1));
 });

@@ -2,7 +2,7 @@ import { setTimeout } from "node:timers/promises";
 
 import { CentreClient } from "../api/centre-client";
 import { buildNetwork } from "../city/network";
-import { waitForBackend } from "../environment/wait-for-backend";
+import { waitForBackend } from "../environment/readiness";
 import { createAccountClient } from "../login/sign-in";
 import { readDevSettings } from "../settings";
 import { confirmReports, seedEvents } from "./events";
